@@ -1,0 +1,22 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+const DEFAULT_TIME_ZONE = process.env.TZ;
+
+/**
+ * Adds `globalThis.setTimeZone(timeZone)` and restores the default zone after each test.
+ * A test cannot set `process.env.TZ` itself, because Jest gives it a copy of `process.env`.
+ */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+    async setup() {
+        await super.setup();
+        this.global.setTimeZone = (timeZone) => {
+            process.env.TZ = timeZone;
+        };
+    }
+
+    handleTestEvent(event) {
+        if (event.name === 'test_done') {
+            process.env.TZ = DEFAULT_TIME_ZONE;
+        }
+    }
+};
