@@ -1,0 +1,21 @@
+import Svg, { Circle } from 'react-native-svg';
+
+const HALO_RATIO = 2.3;
+
+/** A sun with two halos, centred on its parent's top left corner. */
+export default function Sun({ radius, color }) {
+    const haloRadius = radius * HALO_RATIO;
+    const centre = { cx: haloRadius, cy: haloRadius };
+
+    return (
+        <Svg
+            width={haloRadius * 2}
+            height={haloRadius * 2}
+            style={{ position: 'absolute', left: -haloRadius, top: -haloRadius }}
+        >
+            <Circle {...centre} r={haloRadius} fill={color} opacity={0.16} />
+            <Circle {...centre} r={radius * 1.6} fill={color} opacity={0.28} />
+            <Circle {...centre} r={radius} fill={color} />
+        </Svg>
+    );
+}

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatPlacePhrase, getCountryCode } from '../domain/place_label';
+import { SPACING } from '../theme/spacing';
+import { FONT_FAMILIES } from '../theme/typography';
+import AppText from './app_text';
+import Postmark from './postmark';
+
+function getAttributionParts(origin, placeLabel) {
+    const place = formatPlacePhrase(placeLabel);
+    if (origin === 'bundled') {
+        return { before: 'From the\n', emphasis: 'app’s collection', after: '' };
+    }
+    if (origin === 'own') {
+        return place
+            ? { before: 'You wrote from\n', emphasis: place, after: '' }
+            : { before: '', emphasis: 'You', after: ' wrote' };
+    }
+    return place
+        ? { before: 'Someone from\n', emphasis: place, after: ' said:' }
+        : { before: '', emphasis: 'Someone', after: ' said:' };
+}
+
+export default function LetterHeader({ origin, placeLabel, date }) {
+    const { before, emphasis, after } = getAttributionParts(origin, placeLabel);
+
+    return (
+        <View style={styles.header}>
+            <AppText variant="label" color="textMuted" style={styles.attribution}>
+                {before}
+                <AppText variant="label">{emphasis}</AppText>
+                {after}
+            </AppText>
+            <Postmark countryCode={getCountryCode(placeLabel)} date={date} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    attribution: { flex: 1, fontFamily: FONT_FAMILIES.sans },
+});
