@@ -1,0 +1,5 @@
+export function createFakeHaptics() {
+    const impacts = [];
+
+    return { playImpact: (strength) => impacts.push(strength), impacts };
+}

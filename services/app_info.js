@@ -1,0 +1,6 @@
+import appConfig from '../app.json';
+
+export const appInfo = {
+    version: appConfig.expo.version,
+    supportEmail: appConfig.expo.extra.supportEmail,
+};
