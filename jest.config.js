@@ -5,6 +5,12 @@ process.env.TZ = 'Europe/London';
 const LOGIC_DIRECTORIES = ['domain', 'storage', 'state', 'tests/model', 'tests/api_contract'];
 const IGNORED_DIRECTORIES = ['node_modules', 'server', 'e2e'];
 
+// Node's fetch classes need the real microtask queue to read a body.
+const fakeTimers = {
+    enableGlobally: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+};
+
 function toPathPatterns(directories) {
     return directories.map((directory) => `<rootDir>/${directory}/`);
 }
@@ -14,11 +20,13 @@ module.exports = {
     projects: [
         {
             displayName: 'logic',
+            fakeTimers,
             testEnvironment: '<rootDir>/tests/support/time_zone_environment.js',
             testMatch: LOGIC_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
         },
         {
             displayName: 'app',
+            fakeTimers,
             preset: 'jest-expo',
             resolver: 'react-native-worklets/jest/resolver',
             setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,0 +1,49 @@
+import { INITIAL_GATE } from '../domain/gate_cycle';
+import { unlockHistory } from './history_lock';
+import { INITIAL_USER_STATE } from './initial_state';
+import { requestCurrentGate } from './lifecycle';
+import { updateGate } from './shield';
+import { flushOutbox } from './sync';
+
+/** @returns the gate state of a fresh install. The subscription belongs to the store and stays. */
+async function eraseLocalData(context, { entitlement }) {
+    const { services, storage, store, writeQueue } = context;
+    const gate = { ...INITIAL_GATE, entitlement };
+    await services.files.deleteSharedFiles();
+    await context.runHistoryTask(() =>
+        writeQueue.runErasure(async () => {
+            await storage.eraseAll();
+            store.setState({ ...INITIAL_USER_STATE, gate });
+        }),
+    );
+    return gate;
+}
+
+/**
+ * Erases the phone at once. The server's copies go after any request that is in flight, or when
+ * the phone is next online. On success the navigator returns to Welcome.
+ * @returns {Promise<'success' | 'locked' | 'unauthenticated' | 'failed'>}
+ */
+export async function deleteAllData(context) {
+    const { services } = context;
+    if (!(await unlockHistory(context))) {
+        return 'unauthenticated';
+    }
+    try {
+        const { lockedCycle } = await updateGate(context, (gate) =>
+            gate.lockedCycle ? gate : eraseLocalData(context, gate),
+        );
+        if (lockedCycle) {
+            return 'locked';
+        }
+    } catch (error) {
+        services.logger.logError('Erasing local data failed', error);
+        return 'failed';
+    }
+    await services.appBlocker
+        .clearSelection()
+        .catch((error) => services.logger.logError('appBlocker.clearSelection failed', error));
+    requestCurrentGate(context);
+    flushOutbox(context);
+    return 'success';
+}

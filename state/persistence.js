@@ -1,0 +1,41 @@
+import { runWithTimeout } from './timeout';
+
+/** Storage that does not answer must not keep a gate closed. */
+export const STORAGE_TIMEOUT_MS = 2000;
+
+/**
+ * Queues a write that is retried until it succeeds.
+ * @returns whether it succeeded within the timeout. It never rejects.
+ */
+export function persistChange({ writeQueue, services }, key, write) {
+    return runWithTimeout(STORAGE_TIMEOUT_MS, () => writeQueue.enqueueWrite(key, write)).catch(
+        (error) => {
+            services.logger.logError(`Write timed out for key ${key}`, error);
+            return false;
+        },
+    );
+}
+
+/** Sets the state field `name` at once, and persists it as the document of the same name. */
+export function saveDocument(context, name, value) {
+    context.store.setState({ [name]: value });
+    return persistChange(context, name, () => context.storage.writeDocument(name, value));
+}
+
+export function updateProfile(context, changes) {
+    return saveDocument(context, 'profile', { ...context.store.getState().profile, ...changes });
+}
+
+/** For the documents that a gate can do without. @returns null when the read fails. */
+export function readOptionalDocument({ storage, services }, name) {
+    return runWithTimeout(STORAGE_TIMEOUT_MS, () => storage.readEncryptedDocument(name)).catch(
+        (error) => {
+            services.logger.logError(`Read failed for document ${name}`, error);
+            return null;
+        },
+    );
+}
+
+export function retryUnsavedChanges({ writeQueue }) {
+    return writeQueue.retryFailedWrites();
+}

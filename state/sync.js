@@ -1,0 +1,86 @@
+import { SYNC_TIMEOUT_MS, callApi } from './api_calls';
+import { addOutboxEntry } from './outbox';
+import { sendOutboxEntry } from './outbox_sender';
+import { runWithTimeout } from './timeout';
+
+const INITIAL_BACKOFF_MS = 5 * 1000;
+const MAX_BACKOFF_MS = 5 * 60 * 1000;
+
+async function deleteRetiredWriters({ services, storage }) {
+    for (const credentials of await storage.readRetiredCredentials()) {
+        try {
+            await runWithTimeout(SYNC_TIMEOUT_MS, (signal) =>
+                services.apiClient.deleteWriter({ ...credentials, signal }),
+            );
+        } catch (error) {
+            if (!error.isPermanent) {
+                throw error;
+            }
+            services.logger.logError('API refused to delete a retired writer', error);
+        }
+        await storage.removeRetiredCredentials(credentials.writerId);
+    }
+}
+
+/** One failing request does not block the others. @returns whether all of them succeeded. */
+async function sendPendingRequests(context) {
+    const requests = context.store
+        .getState()
+        .outbox.map(
+            (entry) => () =>
+                callApi(context, SYNC_TIMEOUT_MS, (caller) =>
+                    sendOutboxEntry(context, caller, entry),
+                ),
+        );
+    let isComplete = true;
+    for (const sendRequest of [...requests, () => deleteRetiredWriters(context)]) {
+        try {
+            await sendRequest();
+        } catch (error) {
+            context.services.logger.logError('Sync request failed and stays queued', error);
+            isComplete = false;
+        }
+    }
+    return isComplete;
+}
+
+function getRetryState({ store, services }) {
+    const { failureCount } = store.getState().sync;
+    const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS);
+    return {
+        failureCount: failureCount + 1,
+        retryAtMonotonicMs: services.clock.getMonotonicMs() + backoffMs,
+    };
+}
+
+/** Sends the outbox in order, then any pending writer deletion. It never rejects. */
+export function flushOutbox(context) {
+    const { store } = context;
+    store.setState({ sync: { ...store.getState().sync, retryAtMonotonicMs: null } });
+    return context.runSyncTask(async () => {
+        if (store.getState().isConnected) {
+            const isComplete = await sendPendingRequests(context);
+            store.setState({
+                sync: isComplete
+                    ? { failureCount: 0, retryAtMonotonicMs: null }
+                    : getRetryState(context),
+            });
+        }
+    });
+}
+
+export function flushOutboxIfRetryIsDue(context) {
+    const { retryAtMonotonicMs } = context.store.getState().sync;
+    if (
+        retryAtMonotonicMs !== null &&
+        context.services.clock.getMonotonicMs() >= retryAtMonotonicMs
+    ) {
+        flushOutbox(context);
+    }
+}
+
+/** Resolves once the entry is stored, without waiting for the request. */
+export async function enqueueRequest(context, entry) {
+    await addOutboxEntry(context, entry);
+    flushOutbox(context);
+}

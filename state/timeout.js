@@ -1,0 +1,16 @@
+/** Rejects after `timeoutMs` and aborts the signal given to `task`. A late result is ignored. */
+export async function runWithTimeout(timeoutMs, task) {
+    const abortController = new AbortController();
+    let timer;
+    const timeout = new Promise((resolve, reject) => {
+        timer = setTimeout(() => {
+            reject(new Error(`Task did not settle within timeoutMs ${timeoutMs}`));
+            abortController.abort();
+        }, timeoutMs);
+    });
+    try {
+        return await Promise.race([task(abortController.signal), timeout]);
+    } finally {
+        clearTimeout(timer);
+    }
+}
