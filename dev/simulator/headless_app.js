@@ -1,0 +1,28 @@
+import { INITIAL_GATE } from '../../domain/gate_cycle';
+import { findUpcomingCycle, getLockTime } from '../../domain/gate_schedule';
+import { createAppController } from '../../state/app_controller';
+import { createAppStorage } from '../../storage/app_storage';
+
+const DEFAULT_PLACE = { mode: 'city', city: 'Leeds', country: 'United Kingdom' };
+
+/** The next time in the stored schedule, whether or not a lock is scheduled for it. */
+export async function readNextGateTime(services) {
+    const { gate = INITIAL_GATE } = await createAppStorage(services).readPlainDocuments();
+    return getLockTime(gate.schedule, findUpcomingCycle(gate.schedule, services.clock.getNow()));
+}
+
+/** Runs the setup screens' actions without the screens, for an app that is not running. */
+export async function completeSetup(services, place = DEFAULT_PLACE) {
+    const { actions } = createAppController(services);
+    const unsubscribe = actions.subscribeToDevice();
+    try {
+        await actions.launchApp();
+        await actions.requestBlockerPermission();
+        await actions.chooseApps();
+        await actions.completeSetup(place);
+        await actions.refreshEntitlement();
+        await actions.setRemindersEnabled(true);
+    } finally {
+        unsubscribe();
+    }
+}
