@@ -16,7 +16,7 @@ function getTextVariant(text) {
 }
 
 /**
- * A note on paper. `origin` is 'stranger', 'own' or 'bundled', `date` is the postmark's Date, and
+ * A note on paper. `origin` is 'stranger', 'own' or 'bundled', `date` is 'YYYY-MM-DD', and
  * `actions` holds IconButtons for the bottom corner. `contentRef` is the screen-reader element
  * that reads the attribution and the text.
  */

@@ -1,9 +1,14 @@
 import { StyleSheet } from 'react-native';
 
+import { NOTE_PREFIX } from '../domain/note_text';
 import { FONT_FAMILIES } from '../theme/typography';
 import AppText from './app_text';
 
-const DISPLAY_PREFIX = 'I’m grateful for';
+function toCurlyQuotes(text) {
+    return text.replace(/(\S)'/g, '$1’').replace(/'/g, '‘');
+}
+
+const DISPLAY_PREFIX = toCurlyQuotes(NOTE_PREFIX);
 
 /** Sets a note's `text` in the serif, with typographic apostrophes and the prefix in italics. */
 export default function NoteText({
@@ -13,7 +18,7 @@ export default function NoteText({
     prefixColor = color,
     ...textProps
 }) {
-    const displayText = text.replace(/(\S)'/g, '$1’').replace(/'/g, '‘');
+    const displayText = toCurlyQuotes(text);
     const prefix = displayText.startsWith(DISPLAY_PREFIX) ? DISPLAY_PREFIX : '';
 
     return (

@@ -1,7 +1,7 @@
-import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
+import { useDateFormatters } from '../state/hooks/use_date_formatters';
 import { PAPER_COLORS } from '../theme/palettes';
 import { FONT_FAMILIES } from '../theme/typography';
 import SunriseEmblem from './artwork/sunrise_emblem';
@@ -15,6 +15,8 @@ const INK_TEXT_PROPS = {
 
 /** A decorative stamp. With a `countryCode` it is cancelled with that code and `date`. */
 export default function Postmark({ countryCode, date }) {
+    const { formatShortDate } = useDateFormatters();
+
     return (
         <View aria-hidden style={countryCode ? styles.postmark : styles.stampOnly}>
             <Svg width="100%" height="100%" viewBox={countryCode ? '0 0 124 66' : '68 0 56 66'}>
@@ -46,7 +48,7 @@ export default function Postmark({ countryCode, date }) {
                             {countryCode}
                         </Text>
                         <Text {...INK_TEXT_PROPS} y={49} fontSize={8}>
-                            {format(date, 'd MMM').toUpperCase()}
+                            {formatShortDate(date).toUpperCase()}
                         </Text>
                     </G>
                 )}

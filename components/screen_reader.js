@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Speaks `message` whenever it changes. A null `message` is silent. */
+// Both AccessibilityInfo methods exist only on iOS and Android, hence the optional calls.
+
+/** Speaks `message` whenever it changes, after any current speech. A null `message` is silent. */
 export function useAnnouncement(message) {
     useEffect(() => {
         if (message) {
-            AccessibilityInfo.announceForAccessibility(message);
+            AccessibilityInfo.announceForAccessibilityWithOptions?.(message, { queue: true });
         }
     }, [message]);
 }

@@ -65,6 +65,8 @@ export const SKY_COLORS = {
 /** Letter paper and its printing, identical in both themes. */
 export const PAPER_COLORS = {
     sheet: '#FFFCF5',
+    translucentSheet: 'rgba(255, 252, 245, 0.6)',
+    faintSheet: 'rgba(255, 252, 245, 0.16)',
     airmailRed: '#C9573D',
     airmailBlue: '#4C5C96',
     stampBorder: '#F7CDBF',

@@ -1,0 +1,112 @@
+import { useRef, useState } from 'react';
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import AppText from '../../components/app_text';
+import AppTextInput from '../../components/app_text_input';
+import Icon from '../../components/icon';
+import NoteText from '../../components/note_text';
+import { useAnnouncement } from '../../components/screen_reader';
+import { MAX_NOTE_LENGTH, NOTE_PREFIX, getNoteLength } from '../../domain/note_text';
+import { useThemedStyles } from '../../theme/app_theme';
+import { RADII, SPACING } from '../../theme/spacing';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../theme/typography';
+
+const MIN_INPUT_HEIGHT = 3 * TYPOGRAPHY.letterSmall.lineHeight;
+const MAX_FIELD_HEIGHT = 340;
+
+/**
+ * The field takes the height that the keyboard leaves, and its text scrolls inside it, so the
+ * counter and the controls below stay in view. The prefix is outside the editable `body`.
+ */
+export default function NoteField({ body, onChangeBody, error, caption, onLayout }) {
+    const styles = useThemedStyles(createStyles);
+    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const inputRef = useRef(null);
+    const [isFocused, setIsFocused] = useState(false);
+    const noteLength = getNoteLength(body);
+    const isAtLimit = noteLength >= MAX_NOTE_LENGTH;
+    useAnnouncement(error);
+    useAnnouncement(isAtLimit ? `That’s the limit of ${MAX_NOTE_LENGTH} characters.` : null);
+
+    return (
+        <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => inputRef.current.focus()}
+            onLayout={onLayout}
+            style={[
+                styles.field,
+                { maxHeight: MAX_FIELD_HEIGHT * fontScale },
+                isFocused && styles.focused,
+                error && styles.invalid,
+            ]}
+        >
+            <NoteText text={NOTE_PREFIX} variant="letterSmall" prefixColor="accent" />
+            <View style={styles.inputArea}>
+                <AppTextInput
+                    ref={inputRef}
+                    aria-label="Your note"
+                    accessibilityHint="Finishes the sentence: I’m grateful for"
+                    placeholder="something small is enough"
+                    value={body}
+                    onChangeText={onChangeBody}
+                    onFocus={() => setIsFocused(true)}
+                    onBlur={() => setIsFocused(false)}
+                    multiline
+                    autoCapitalize="none"
+                    enterKeyHint="done"
+                    submitBehavior="blurAndSubmit"
+                    textAlignVertical="top"
+                    style={[StyleSheet.absoluteFill, TYPOGRAPHY.letterSmall]}
+                />
+            </View>
+            <View style={styles.footer}>
+                <Icon
+                    name={error ? 'alert-circle-outline' : caption.iconName}
+                    size={16}
+                    color={error ? 'danger' : 'textMuted'}
+                />
+                <AppText
+                    role={error ? 'alert' : undefined}
+                    variant="caption"
+                    color={error ? 'danger' : 'textMuted'}
+                    style={styles.message}
+                >
+                    {error ?? caption.text}
+                </AppText>
+                <AppText
+                    variant={isAtLimit ? 'captionStrong' : 'caption'}
+                    color={isAtLimit ? 'accent' : 'textMuted'}
+                    style={styles.counter}
+                >
+                    {noteLength}/{MAX_NOTE_LENGTH}
+                </AppText>
+            </View>
+        </Pressable>
+    );
+}
+
+function createStyles({ colors }) {
+    return StyleSheet.create({
+        field: {
+            flexGrow: 1,
+            paddingHorizontal: SPACING.lg,
+            paddingVertical: SPACING.md,
+            borderWidth: 1,
+            borderColor: colors.border,
+            borderRadius: RADII.card,
+            backgroundColor: colors.surface,
+        },
+        focused: { borderColor: colors.accent },
+        invalid: { borderColor: colors.danger },
+        inputArea: { flexGrow: 1, minHeight: MIN_INPUT_HEIGHT },
+        footer: {
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: SPACING.xs,
+            marginTop: SPACING.sm,
+        },
+        message: { flex: 1 },
+        counter: { fontVariant: ['tabular-nums'] },
+    });
+}

@@ -1,0 +1,131 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
+
+import AppText from '../../components/app_text';
+import Moon from '../../components/artwork/moon';
+import Button from '../../components/button';
+import Screen from '../../components/screen';
+import ScreenHeader from '../../components/screen_header';
+import SharingRulesSheet from '../../components/sharing_rules_sheet';
+import Sky from '../../components/sky';
+import SupportSheet from '../../components/support_sheet';
+import { parseCycleId } from '../../domain/cycle';
+import { getQuestion } from '../../domain/gate_content';
+import { HARD_NIGHT_STARTERS, applyStarter } from '../../domain/hard_night';
+import { getHelpline } from '../../domain/helplines';
+import { getPlaceLabel } from '../../domain/place_label';
+import { useActions, useAppStore } from '../../state/hooks/app_context';
+import { SPACING } from '../../theme/spacing';
+import NoteField from './note_field';
+import { useNoteForm } from './use_note_form';
+import VisibilityPicker from './visibility_picker';
+
+function getFieldCaption({ isDraftRestored, visibility }, placeLabel) {
+    if (isDraftRestored) {
+        return { iconName: 'history', text: 'Draft restored' };
+    }
+    if (visibility === 'private') {
+        return { iconName: 'lock-outline', text: 'Only for you' };
+    }
+    return placeLabel
+        ? { iconName: 'map-marker-outline', text: placeLabel }
+        : { iconName: 'map-marker-off-outline', text: 'No place shown' };
+}
+
+export default function NoteForm({ cycleId, onSubmitted, onExit }) {
+    const { openUrl } = useActions();
+    const placeLabel = useAppStore((state) => getPlaceLabel(state.profile.place));
+    const regionCode = useAppStore((state) => state.localeSettings.regionCode);
+    const [isSupportVisible, setIsSupportVisible] = useState(false);
+    const scrollRef = useRef(null);
+    const fieldTop = useRef(0);
+
+    const scrollToField = useCallback(
+        () => scrollRef.current.scrollTo({ y: fieldTop.current }),
+        [],
+    );
+    const form = useNoteForm({ cycleId, onInvalid: scrollToField, onSubmitted });
+
+    useEffect(() => {
+        const subscription = KeyboardEvents.addListener('keyboardDidShow', scrollToField);
+        return () => subscription.remove();
+    }, [scrollToField]);
+
+    function openSupport() {
+        Keyboard.dismiss();
+        setIsSupportVisible(true);
+    }
+
+    function chooseStarter(starter) {
+        form.changeBody(applyStarter(form.body, starter));
+        setIsSupportVisible(false);
+    }
+
+    return (
+        <>
+            <Screen
+                scrollRef={scrollRef}
+                background={<Sky phase="night" />}
+                contentStyle={styles.content}
+                header={
+                    <ScreenHeader
+                        backIconName="home-outline"
+                        backLabel="Home"
+                        onBack={onExit}
+                        actions={
+                            <Button variant="muted" label="Hard night?" onPress={openSupport} />
+                        }
+                    >
+                        <AppText variant="overline" color="accent" numberOfLines={1}>
+                            Tonight’s question
+                        </AppText>
+                    </ScreenHeader>
+                }
+                footer={
+                    <Button
+                        label={form.visibility === 'shared' ? 'Send and unlock' : 'Save and unlock'}
+                        isLoading={form.isSubmitting}
+                        onPress={form.requestSubmit}
+                    />
+                }
+            >
+                <View style={styles.questionRow}>
+                    <AppText role="heading" variant="heading" style={styles.question}>
+                        {getQuestion(parseCycleId(cycleId).date)}
+                    </AppText>
+                    <Moon />
+                </View>
+                <NoteField
+                    body={form.body}
+                    onChangeBody={form.changeBody}
+                    error={form.error}
+                    caption={getFieldCaption(form, placeLabel)}
+                    onLayout={(event) => {
+                        fieldTop.current = event.nativeEvent.layout.y;
+                    }}
+                />
+                <VisibilityPicker value={form.visibility} onChange={form.setVisibility} />
+            </Screen>
+            <SupportSheet
+                isVisible={isSupportVisible}
+                helpline={getHelpline(regionCode)}
+                starters={HARD_NIGHT_STARTERS}
+                onChooseStarter={chooseStarter}
+                onOpenUrl={openUrl}
+                onClose={() => setIsSupportVisible(false)}
+            />
+            <SharingRulesSheet
+                isVisible={form.areRulesVisible}
+                onAccept={form.acceptRules}
+                onClose={form.closeRules}
+            />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: SPACING.md, paddingTop: 0, paddingBottom: 0 },
+    questionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+    question: { flex: 1, fontSize: 24, lineHeight: 30 },
+});
