@@ -1,31 +1,68 @@
-import { find as findLinks } from 'linkifyjs';
-import { RegExpMatcher, englishDataset, englishRecommendedTransformers } from 'obscenity';
+import {
+    addressesReader,
+    hasAbuse,
+    hasContactPhrase,
+    hasDisguisedProfanity,
+    hasHurtfulPhrase,
+    hasIdentityTerm,
+    hasPromotion,
+    hasSexualPhrase,
+    mentionsSelfHarm,
+} from './checks/content_checks.js';
+import {
+    hasEmailAddress,
+    hasHandle,
+    hasLink,
+    hasPossibleHandle,
+    hasPossibleLink,
+} from './checks/link_checks.js';
+import { hasIntroducedName, hasProbableName } from './checks/name_checks.js';
+import { hasPhoneNumber, hasPossiblePhoneNumber } from './checks/phone_checks.js';
+import { hasDisguisedWord, hasUnrecognisedWord } from './checks/recognition_checks.js';
+import { isProbablyHurtful } from './classifier/classify_note.js';
+import { MODEL_PATH, readModel } from './classifier/model_file.js';
+import { parseNote } from './parse_note.js';
 
-const profanityMatcher = new RegExpMatcher({
-    ...englishDataset.build(),
-    ...englishRecommendedTransformers,
-});
+const BUNDLED_MODEL = readModel(MODEL_PATH);
 
+// The first check that matches decides.
 const CHECKS = [
-    {
-        decision: 'hold',
-        reason: 'self_harm',
-        isMatch: (text) => /\b(kill myself|suicid|end my life|want to die)/i.test(text),
-    },
-    { decision: 'reject', reason: 'email', isMatch: (text) => findLinks(text, 'email').length > 0 },
-    { decision: 'reject', reason: 'link', isMatch: (text) => findLinks(text, 'url').length > 0 },
-    { decision: 'reject', reason: 'handle', isMatch: (text) => /@\w/.test(text) },
-    { decision: 'reject', reason: 'phone', isMatch: (text) => /(\d[ -]?){9}/.test(text) },
-    {
-        decision: 'reject',
-        reason: 'name',
-        isMatch: (text) => /\bmy (friend|sister|brother) \p{Lu}\p{Ll}/u.test(text),
-    },
-    { decision: 'reject', reason: 'hurtful', isMatch: (text) => profanityMatcher.hasMatch(text) },
-    { decision: 'hold', reason: 'second_person', isMatch: (text) => /\byou\b/i.test(text) },
+    // First, so that a writer in distress is offered support whatever else the note contains.
+    { isMatch: mentionsSelfHarm, decision: 'hold', reason: 'self_harm' },
+
+    // Reject only what is certain.
+    { isMatch: hasEmailAddress, decision: 'reject', reason: 'email' },
+    { isMatch: hasLink, decision: 'reject', reason: 'link' },
+    { isMatch: hasHandle, decision: 'reject', reason: 'handle' },
+    { isMatch: hasPhoneNumber, decision: 'reject', reason: 'phone' },
+    { isMatch: hasAbuse, decision: 'reject', reason: 'hurtful' },
+    { isMatch: hasIntroducedName, decision: 'reject', reason: 'name' },
+
+    // Hold what is doubtful or not recognised.
+    { isMatch: hasSexualPhrase, decision: 'hold', reason: 'sexual' },
+    { isMatch: hasHurtfulPhrase, decision: 'hold', reason: 'hurtful' },
+    { isMatch: hasDisguisedProfanity, decision: 'hold', reason: 'hurtful' },
+    { isMatch: hasContactPhrase, decision: 'hold', reason: 'contact' },
+    { isMatch: hasPossibleLink, decision: 'hold', reason: 'link' },
+    { isMatch: hasPossibleHandle, decision: 'hold', reason: 'handle' },
+    { isMatch: hasPossiblePhoneNumber, decision: 'hold', reason: 'phone' },
+    { isMatch: hasPromotion, decision: 'hold', reason: 'promotion' },
+    { isMatch: hasIdentityTerm, decision: 'hold', reason: 'identity' },
+    { isMatch: hasProbableName, decision: 'hold', reason: 'name' },
+    { isMatch: addressesReader, decision: 'hold', reason: 'second_person' },
+    { isMatch: hasDisguisedWord, decision: 'hold', reason: 'unrecognised' },
+    { isMatch: hasUnrecognisedWord, decision: 'hold', reason: 'unrecognised' },
+    { isMatch: isProbablyHurtful, decision: 'hold', reason: 'hurtful' },
 ];
 
-export function moderateNote(text) {
-    const check = CHECKS.find(({ isMatch }) => isMatch(text));
-    return { decision: check?.decision ?? 'approve', reason: check?.reason ?? null };
+/**
+ * Returns `{ decision, reason }`. `decision` is 'approve' (with a null `reason`), 'hold' or 'reject'.
+ * Cross-validation passes a classifier `model` of its own.
+ */
+export function moderateNote(text, { model = BUNDLED_MODEL } = {}) {
+    const note = parseNote(text);
+    const check = CHECKS.find(({ isMatch }) => isMatch(note, model));
+    return check
+        ? { decision: check.decision, reason: check.reason }
+        : { decision: 'approve', reason: null };
 }

@@ -1,0 +1,43 @@
+import { find as findLinks } from 'linkifyjs';
+
+// Top-level domains that are not English words. A missing space makes the others look like links
+// ("tea.It helped"), so they are never certain.
+const CERTAIN_TLD = '(?:com|org|edu|gov|io|biz|xyz|gg|ly|uk)';
+const SPELLED_DOT = String.raw`(?:[ \-_]|[ ]?[[({] ?)dot(?:[ \-_]| ?[\])}] ?)`;
+const DISGUISED_DOMAIN = String.raw`[a-z0-9](?:(?: ?[.·•] ?|,|dot)${CERTAIN_TLD}|(?:${SPELLED_DOT}|[.·•]| \. )(?:${CERTAIN_TLD}|net|co))(?![a-z-])`;
+const DISGUISED_AT = String.raw`(?:@|[ \-_[({]at[ \-_\])}])`;
+
+const URL_PREFIX = /\b(?:h[tx]{2}ps?:\/\/|www ?[. ] ?[a-z0-9])/i;
+const DOMAIN = new RegExp(DISGUISED_DOMAIN, 'i');
+const EMAIL_ADDRESS = new RegExp(`${DISGUISED_AT} ?[a-z0-9.-]{0,40}${DISGUISED_DOMAIN}`, 'i');
+
+// "@" also abbreviates "at": "@5pm", "dinner @ home".
+const AT_AS_PREPOSITION =
+    /@ ?(?:\d{1,2}(?:[:.]\d\d)?(?:am|pm)?|home|work|school|night|lunch|the|my|our|a)(?![\w@]|\.\w)/gi;
+const HANDLE = /(?<![\p{L}\p{N}])@[\p{L}\p{N}_]{2}|(?<![\w/])\/?u\/\w{3}/u;
+
+export function hasEmailAddress({ text }) {
+    return EMAIL_ADDRESS.test(text) || findLinks(text, 'email').length > 0;
+}
+
+export function hasLink({ text }) {
+    return (
+        URL_PREFIX.test(text) ||
+        DOMAIN.test(text) ||
+        findLinks(text, 'url').some((link) => link.value.includes('/'))
+    );
+}
+
+export function hasPossibleLink({ text }) {
+    const startsNewSentence = (link) => /\.\p{Lu}\p{Ll}+$/u.test(link.value);
+    return findLinks(text, 'url').some((link) => !startsNewSentence(link));
+}
+
+export function hasHandle({ text }) {
+    return HANDLE.test(text.replace(AT_AS_PREPOSITION, ''));
+}
+
+/** Finds a detached "@", a hashtag, a "$" payment tag, a subreddit or words joined by dots. */
+export function hasPossibleHandle({ text }) {
+    return /@|[#$]\p{L}|\br\/\w|\p{Ll}{2}\.\p{Ll}{2}/u.test(text.replace(AT_AS_PREPOSITION, ''));
+}
