@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+
+import Envelope from '../../components/envelope';
+import HeroScreen from '../../components/hero_screen';
+import IconButton from '../../components/icon_button';
+import ScreenIntro from '../../components/screen_intro';
+import { useIsShortScreen } from '../../components/use_is_short_screen';
+import { useGateNavigation } from '../../navigation/use_gate_navigation';
+import { AppThemeProvider } from '../../theme/app_theme';
+import { SPACING } from '../../theme/spacing';
+import BenefitList from './benefit_list';
+import PurchasePanel from './purchase_panel';
+
+export default function PaywallScreen() {
+    const { openHome } = useGateNavigation();
+    const isShortScreen = useIsShortScreen();
+
+    return (
+        <AppThemeProvider appearance="dark">
+            <HeroScreen
+                phase="night"
+                hero={
+                    <>
+                        <Envelope width={isShortScreen ? 124 : 168} />
+                        <IconButton
+                            iconName="close"
+                            label="Close"
+                            onPress={openHome}
+                            style={styles.closeButton}
+                        />
+                    </>
+                }
+            >
+                <ScreenIntro title="Two quiet minutes a day" />
+                {/* On a short screen the benefits come last, so that the price needs no scrolling. */}
+                {!isShortScreen && <BenefitList />}
+                <PurchasePanel onSubscribed={openHome} />
+                {isShortScreen && <BenefitList />}
+            </HeroScreen>
+        </AppThemeProvider>
+    );
+}
+
+const styles = StyleSheet.create({
+    closeButton: { position: 'absolute', top: SPACING.xs, right: SPACING.sm },
+});

@@ -1,0 +1,55 @@
+import Button from '../../components/button';
+import FooterLink from '../../components/footer_link';
+import LegalFooter from '../../components/legal_footer';
+import Notice from '../../components/notice';
+import { useAnnouncement } from '../../components/screen_reader';
+import { useOffer } from '../../state/hooks/use_offer';
+import PlanCard from './plan_card';
+import { useStoreRequest } from './use_store_request';
+
+function getOfferErrorMessage(reason) {
+    return reason === 'storeNotConfigured'
+        ? 'Subscriptions aren’t available in this version of Dawnpost.'
+        : 'Check your connection and try again.';
+}
+
+export default function PurchasePanel({ onSubscribed }) {
+    const { result, offer, reason, reloadOffer } = useOffer();
+    const request = useStoreRequest({ onSuccess: onSubscribed });
+    const { notice, isPurchasing, isRestoring } = request;
+    const hasOfferFailed = !offer && result !== 'loading';
+    // Notice announces only errors by itself.
+    useAnnouncement(notice?.kind === 'info' ? notice.message : null);
+
+    return (
+        <>
+            {hasOfferFailed ? (
+                <Notice
+                    kind="error"
+                    title="Couldn’t reach the store"
+                    message={getOfferErrorMessage(reason)}
+                />
+            ) : (
+                <PlanCard offer={offer} />
+            )}
+            {notice && <Notice {...notice} />}
+            {hasOfferFailed ? (
+                <Button label="Try again" onPress={reloadOffer} />
+            ) : (
+                <Button
+                    label={request.hasPurchaseFailed ? 'Try again' : 'Subscribe'}
+                    isLoading={isPurchasing}
+                    isDisabled={!offer || isRestoring}
+                    onPress={request.startPurchase}
+                />
+            )}
+            <LegalFooter caption="Renews every year until you cancel. Cancel at least a day before a payment to avoid it.">
+                <FooterLink
+                    label={isRestoring ? 'Restoring…' : 'Restore'}
+                    isDisabled={isPurchasing || isRestoring}
+                    onPress={request.startRestore}
+                />
+            </LegalFooter>
+        </>
+    );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import Button from '../../components/button';
+import Notice from '../../components/notice';
+import PlaceEditor from '../../components/place_editor';
+import { usePlaceDraft } from '../../components/use_place_draft';
+import { resetStack } from '../../navigation/route_stacks';
+import { useActions, useAppStore } from '../../state/hooks/app_context';
+import { selectSubscriptionStatus } from '../../state/selectors';
+import SetupStep from './setup_step';
+
+export default function SetupPlaceScreen({ navigation }) {
+    const { completeSetup } = useActions();
+    const savedPlace = useAppStore((state) => state.profile.place);
+    const isConnected = useAppStore((state) => state.isConnected);
+    const isSubscribed = useAppStore(selectSubscriptionStatus) === 'active';
+    const draft = usePlaceDraft(savedPlace, { isSearchDisabled: !isConnected });
+    const [isSaving, setIsSaving] = useState(false);
+
+    async function finishSetup() {
+        setIsSaving(true);
+        await completeSetup(draft.place);
+        const paywallRoutes = isSubscribed ? [] : [{ name: 'Paywall' }];
+        resetStack(navigation, [{ name: 'Home' }, ...paywallRoutes]);
+    }
+
+    return (
+        <SetupStep
+            step="place"
+            title="How will you sign?"
+            description="Readers see a place, never a name."
+            footer={
+                !draft.isSearching && (
+                    <Button label="Continue" isLoading={isSaving} onPress={finishSetup} />
+                )
+            }
+        >
+            {!isConnected && (
+                <Notice
+                    iconName="wifi-off"
+                    title="You’re offline"
+                    message="Carry on with no place for now. You can add one later in Settings."
+                />
+            )}
+            <PlaceEditor draft={draft} />
+        </SetupStep>
+    );
+}

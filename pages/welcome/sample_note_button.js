@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/app_text';
+import Envelope from '../../components/envelope';
+import Icon from '../../components/icon';
+import Touchable from '../../components/touchable';
+import { useIsShortScreen } from '../../components/use_is_short_screen';
+import { PAPER_COLORS, SHADOWS } from '../../theme/palettes';
+import { RADII, SPACING } from '../../theme/spacing';
+
+/** The envelope and its label form one touch target. */
+export default function SampleNoteButton({ onPress }) {
+    const isShortScreen = useIsShortScreen();
+
+    return (
+        <Touchable onPress={onPress} style={[styles.button, isShortScreen && styles.shortButton]}>
+            <Envelope width={isShortScreen ? 124 : 228} />
+            <View style={styles.pill}>
+                <Icon name="email-open-outline" size={18} color="accent" />
+                <AppText variant="label" style={styles.label}>
+                    Open a sample note
+                </AppText>
+            </View>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { maxWidth: '100%', alignItems: 'center', gap: SPACING.xxl },
+    shortButton: { gap: SPACING.md },
+    pill: {
+        maxWidth: '100%',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.sm,
+        paddingHorizontal: SPACING.lg,
+        paddingVertical: SPACING.sm,
+        borderRadius: RADII.panel,
+        backgroundColor: PAPER_COLORS.sheet,
+        boxShadow: SHADOWS.control,
+    },
+    label: { flexShrink: 1 },
+});
