@@ -107,9 +107,9 @@ export function createIosAppBlocker({ deviceActivity, notifier }) {
             storeSelection(deviceActivity, selectionToken);
             try {
                 await lockSchedule.scheduleLock(lockAt);
-                authorization.setRevocationSuspected(false);
+                authorization.recordScheduleResult({ isRefused: false });
             } catch (error) {
-                authorization.setRevocationSuspected(true);
+                authorization.recordScheduleResult({ isRefused: true });
                 throw error;
             }
             await refreshAppearance();

@@ -4,6 +4,9 @@ const STATUS_NOT_DETERMINED = 0;
 // iOS 26.4 adds status 3, approved with data access.
 const MIN_APPROVED_STATUS = 2;
 const WAS_GRANTED_KEY = 'wasAuthorizationGranted';
+// After a revocation in Settings the status can stay "approved" until the app restarts, but iOS
+// refuses every schedule. A single refusal can be transient.
+const REFUSAL_COUNT_FOR_REVOCATION = 2;
 
 /** FamilyControlsError codes that asking again cannot resolve. */
 const PERMISSION_BY_ERROR_CODE = {
@@ -23,7 +26,7 @@ function toRefusedPermission(error) {
 export function createIosAuthorization(deviceActivity) {
     let hasWaitedAtStartup = false;
     let refusedPermission = null;
-    let isRevocationSuspected = false;
+    let scheduleRefusalCount = 0;
 
     function pollStatus(isSettled) {
         return pollUntil(() => deviceActivity.getAuthorizationStatus(), isSettled);
@@ -31,7 +34,7 @@ export function createIosAuthorization(deviceActivity) {
 
     function readPermission() {
         const status = deviceActivity.getAuthorizationStatus();
-        if (status >= MIN_APPROVED_STATUS && !isRevocationSuspected) {
+        if (status >= MIN_APPROVED_STATUS && scheduleRefusalCount < REFUSAL_COUNT_FOR_REVOCATION) {
             return 'granted';
         }
         return refusedPermission ?? (status === STATUS_NOT_DETERMINED ? 'notDetermined' : 'denied');
@@ -54,16 +57,15 @@ export function createIosAuthorization(deviceActivity) {
             return readPermission();
         }
         refusedPermission = null;
-        isRevocationSuspected = false;
+        scheduleRefusalCount = 0;
         deviceActivity.userDefaultsSet(WAS_GRANTED_KEY, true);
         await pollStatus((status) => status >= MIN_APPROVED_STATUS);
         return readPermission();
     }
 
-    /** The status can stay "approved" after a revocation in Settings until the app restarts. */
-    function setRevocationSuspected(isSuspected) {
-        isRevocationSuspected = isSuspected;
+    function recordScheduleResult({ isRefused }) {
+        scheduleRefusalCount = isRefused ? scheduleRefusalCount + 1 : 0;
     }
 
-    return { getPermission, requestPermission, setRevocationSuspected };
+    return { getPermission, requestPermission, recordScheduleResult };
 }
