@@ -1,0 +1,67 @@
+import Button from '../../components/button';
+import { useGateNavigation } from '../../navigation/use_gate_navigation';
+import { useAppStore } from '../../state/hooks/app_context';
+import { useDateFormatters } from '../../state/hooks/use_date_formatters';
+import { selectLockingProblem } from '../../state/selectors';
+import GateCountdown from './gate_countdown';
+import LockingProblem from './locking_problem';
+import SkyStatus from './sky_status';
+
+const LOCKED_CARDS = {
+    morning: {
+        phase: 'dawn',
+        message: 'Your morning note is waiting',
+        buttonLabel: 'Open your envelope',
+        buttonVariant: 'surface',
+    },
+    night: {
+        phase: 'night',
+        message: 'Tonight’s question is waiting',
+        buttonLabel: 'Write tonight’s note',
+        buttonVariant: 'filled',
+    },
+};
+
+/** A locked cycle always leads to its gate, whatever else is wrong. */
+export default function GateStatus({ selectionFlow }) {
+    const lockedCycle = useAppStore((state) => state.gate.lockedCycle);
+    const nextCycle = useAppStore((state) => state.gate.nextCycle);
+    const problem = useAppStore(selectLockingProblem);
+    const { openCurrentGate } = useGateNavigation();
+    const { formatTime } = useDateFormatters();
+
+    if (lockedCycle) {
+        const { phase, message, buttonLabel, buttonVariant } = LOCKED_CARDS[lockedCycle.kind];
+        return (
+            <>
+                <SkyStatus
+                    phase={phase}
+                    iconName="lock-outline"
+                    title="Locked"
+                    message={message}
+                    button={
+                        <Button
+                            variant={buttonVariant}
+                            label={buttonLabel}
+                            onPress={openCurrentGate}
+                        />
+                    }
+                />
+                {problem && (
+                    <LockingProblem problem={problem} selectionFlow={selectionFlow} isLocked />
+                )}
+            </>
+        );
+    }
+    if (problem) {
+        return <LockingProblem problem={problem} selectionFlow={selectionFlow} isLocked={false} />;
+    }
+    return (
+        <SkyStatus
+            phase={nextCycle.kind === 'night' ? 'day' : 'night'}
+            iconName="lock-open-variant-outline"
+            title={`Open until ${formatTime(new Date(nextCycle.lockAt))}`}
+            message={<GateCountdown cycle={nextCycle} />}
+        />
+    );
+}

@@ -1,0 +1,48 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import Button from '../../components/button';
+import EmptyState from '../../components/empty_state';
+import { usePendingAction } from '../../components/use_pending_action';
+import { useAppTheme } from '../../theme/app_theme';
+import { SPACING } from '../../theme/spacing';
+import EmptyHistory from './empty_history';
+
+/** The failed, loading or empty state under the cards. `history` is from `useHistoryList`. */
+export default function HistoryFooter({ history, filter }) {
+    const { colors } = useAppTheme();
+    const { notes, hasMore, status, loadMore } = history;
+    const [isRetrying, retryLoad] = usePendingAction(loadMore);
+
+    if (status === 'failed') {
+        return (
+            <EmptyState
+                iconName="alert-circle-outline"
+                tone="warning"
+                title={`We couldn’t open your ${notes.length > 0 ? 'older notes' : 'notes'}`}
+                message="Your phone’s storage didn’t answer. Nothing has been deleted."
+            >
+                <Button
+                    variant="secondary"
+                    label="Reload notes"
+                    isLoading={isRetrying}
+                    onPress={retryLoad}
+                />
+            </EmptyState>
+        );
+    }
+    if (status === 'loading' || hasMore) {
+        return (
+            <ActivityIndicator
+                accessible
+                aria-label="Loading notes"
+                color={colors.accent}
+                style={styles.spinner}
+            />
+        );
+    }
+    return notes.length === 0 && <EmptyHistory filter={filter} />;
+}
+
+const styles = StyleSheet.create({
+    spinner: { paddingVertical: SPACING.xxxl },
+});

@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { Keyboard, RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import LockedHistory from '../../components/locked_history';
+import PrivateView from '../../components/private_view';
+import { usePendingAction } from '../../components/use_pending_action';
+import { useActions, useAppStore } from '../../state/hooks/app_context';
+import { useHistoryList } from '../../state/hooks/use_history';
+import { selectIsHistoryLocked, selectIsLocked } from '../../state/selectors';
+import { useAppTheme } from '../../theme/app_theme';
+import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
+import HistoryFooter from './history_footer';
+import NoteCard from './note_card';
+
+const NO_NOTES = [];
+const CELL_PADDING = SPACING.md / 2;
+
+/** At a font scale of 1. A narrower column would break long words. */
+const MIN_TWO_COLUMN_WIDTH = 300;
+
+/** Anchoring would scroll the header away when a filter changes the first visible card. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+// These are module-level functions, because FlashList re-renders every card when they change.
+function renderNote({ item }) {
+    return (
+        <PrivateView style={styles.cell}>
+            <NoteCard note={item} />
+        </PrivateView>
+    );
+}
+
+function getNoteKey(note) {
+    return note.id;
+}
+
+/** The notes that match `filter`, under a `header` that scrolls with them. */
+export default function HistoryList({ filter, isSearching, header }) {
+    const { colors } = useAppTheme();
+    const insets = useSafeAreaInsets();
+    const { width, fontScale } = useWindowDimensions();
+    const { refreshFromServer, showToast } = useActions();
+    const isHistoryLocked = useAppStore(selectIsHistoryLocked);
+    const isGateLocked = useAppStore(selectIsLocked);
+    const history = useHistoryList(filter);
+    const listRef = useRef(null);
+    const canLoadMore = history.hasMore && history.status === 'ready' && !isHistoryLocked;
+
+    const [isRefreshing, startRefresh] = usePendingAction(async () => {
+        if (!(await refreshFromServer())) {
+            showToast('info', 'Can’t reach Dawnpost right now');
+        }
+    });
+
+    // New search results, and a status card that has changed, are at the top.
+    useEffect(() => {
+        listRef.current.scrollToTop({ animated: false });
+    }, [isSearching, filter.query, isGateLocked]);
+
+    return (
+        <FlashList
+            ref={listRef}
+            masonry
+            numColumns={width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1}
+            data={isHistoryLocked ? NO_NOTES : history.notes}
+            renderItem={renderNote}
+            keyExtractor={getNoteKey}
+            onEndReached={canLoadMore ? history.loadMore : null}
+            onEndReachedThreshold={1}
+            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+            onScrollBeginDrag={Keyboard.dismiss}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+            ListHeaderComponent={header}
+            ListHeaderComponentStyle={styles.header}
+            ListFooterComponent={
+                isHistoryLocked ? (
+                    <LockedHistory buttonVariant="secondary" />
+                ) : (
+                    <HistoryFooter history={history} filter={filter} />
+                )
+            }
+            refreshControl={
+                <RefreshControl
+                    refreshing={isRefreshing}
+                    onRefresh={startRefresh}
+                    tintColor={colors.accent}
+                    colors={[colors.accent]}
+                    progressBackgroundColor={colors.surface}
+                />
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: SCREEN_MARGIN - CELL_PADDING },
+    header: {
+        gap: SPACING.lg,
+        paddingHorizontal: CELL_PADDING,
+        paddingTop: SPACING.xs,
+        paddingBottom: SPACING.lg - CELL_PADDING,
+    },
+    cell: { padding: CELL_PADDING },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/app_text';
+import Icon from '../../components/icon';
+import NoteText from '../../components/note_text';
+import Touchable from '../../components/touchable';
+import { useAppStore } from '../../state/hooks/app_context';
+import { useDateFormatters } from '../../state/hooks/use_date_formatters';
+import { selectToday } from '../../state/selectors';
+import { useAppTheme } from '../../theme/app_theme';
+import { RADII, SPACING } from '../../theme/spacing';
+import { chooseTint, getCaption, getMarkers } from './note_card_content';
+
+const ICON_SIZE = 15;
+
+export default function NoteCard({ note }) {
+    const navigation = useNavigation();
+    const { colors } = useAppTheme();
+    const { formatRelativeDate } = useDateFormatters();
+    const today = useAppStore(selectToday);
+    const caption = getCaption(note);
+    const backgroundColor = note.isFlagged
+        ? colors.surfaceMuted
+        : chooseTint(note.id, colors.noteTints);
+
+    return (
+        <Touchable
+            onPress={() => navigation.navigate('NoteDetail', { noteId: note.id })}
+            style={[styles.card, { backgroundColor }]}
+        >
+            {!note.isFlagged && <NoteText text={note.text} style={styles.text} />}
+            <View style={styles.row}>
+                <Icon name={caption.iconName} size={ICON_SIZE} />
+                <AppText variant="captionStrong" style={styles.label}>
+                    {caption.label}
+                </AppText>
+            </View>
+            <View style={styles.row}>
+                <AppText variant="caption" color="textMuted" style={styles.label}>
+                    {formatRelativeDate(note.date, today)}
+                </AppText>
+                {getMarkers(note).map(({ iconName, label, color }) => (
+                    <View key={label} role="img" aria-label={label}>
+                        <Icon name={iconName} size={ICON_SIZE} color={color} />
+                    </View>
+                ))}
+            </View>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { paddingHorizontal: 14, paddingVertical: SPACING.lg, borderRadius: RADII.card },
+    text: { marginBottom: SPACING.md },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+    label: { flex: 1 },
+});

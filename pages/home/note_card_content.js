@@ -1,0 +1,49 @@
+import { REACTIONS } from '../../components/reactions';
+import { getStatusBadge } from '../../components/written_note_status';
+import { formatCount } from '../../domain/formatters';
+import { countReactions } from '../../domain/notes';
+
+function getReadNoteCaption({ isFlagged, source, placeLabel }) {
+    if (isFlagged) {
+        return { iconName: 'flag-outline', label: 'Flagged note' };
+    }
+    if (source === 'bundled') {
+        return { iconName: 'book-open-page-variant-outline', label: 'App’s collection' };
+    }
+    return placeLabel
+        ? { iconName: 'map-marker-outline', label: placeLabel }
+        : { iconName: 'earth', label: 'Somewhere' };
+}
+
+function getWrittenNoteCaption(note) {
+    const reactionCount = countReactions(note);
+    if (note.status === 'approved' && reactionCount > 0) {
+        return { iconName: 'heart-outline', label: formatCount(reactionCount, 'reaction') };
+    }
+    const { iconName, label, shortLabel } = getStatusBadge(note);
+    return { iconName, label: shortLabel ?? label };
+}
+
+/** @returns `{ iconName, label }`: where a read note came from, or what became of a written one. */
+export function getCaption(note) {
+    return note.kind === 'read' ? getReadNoteCaption(note) : getWrittenNoteCaption(note);
+}
+
+/** @returns one `{ iconName, label, color }` for the user's reaction, and one for a favourite. */
+export function getMarkers(note) {
+    const reaction = REACTIONS.find(({ value }) => value === note.reaction);
+    return [
+        reaction &&
+            !note.isFlagged && {
+                iconName: reaction.iconName,
+                label: reaction.label,
+                color: 'textMuted',
+            },
+        note.isFavourite && { iconName: 'star', label: 'Favourite', color: 'accent' },
+    ].filter(Boolean);
+}
+
+export function chooseTint(noteId, tints) {
+    const checksum = [...noteId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+    return tints[checksum % tints.length];
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/app_text';
+import SkyCard from '../../components/sky_card';
+import { formatSelection } from '../../domain/formatters';
+import { useAppStore } from '../../state/hooks/app_context';
+import { SPACING } from '../../theme/spacing';
+import CardOverline from './card_overline';
+
+// These keep wrapped text clear of the sun or moon, and of the hills.
+const SUN_CLEARANCE = 52;
+const HILL_CLEARANCE = 28;
+
+/** `message` is text, or a component that renders text. `button` makes the card taller. */
+export default function SkyStatus({ phase, iconName, title, message, button }) {
+    const selection = useAppStore((state) => state.gate.selection);
+
+    return (
+        <SkyCard phase={phase} size={button ? 'tallCard' : 'card'}>
+            <View accessible style={styles.texts}>
+                <CardOverline
+                    iconName={iconName}
+                    label={selection ? formatSelection(selection) : 'Your apps'}
+                />
+                <AppText variant="title">{title}</AppText>
+                <AppText>{message}</AppText>
+            </View>
+            {button && <View style={styles.button}>{button}</View>}
+        </SkyCard>
+    );
+}
+
+const styles = StyleSheet.create({
+    texts: { gap: SPACING.xs, marginEnd: SUN_CLEARANCE, marginBottom: HILL_CLEARANCE },
+    button: { marginTop: SPACING.lg },
+});

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import PrivateView from '../../components/private_view';
+import Screen from '../../components/screen';
+import ScreenHeader from '../../components/screen_header';
+import { useAppStore } from '../../state/hooks/app_context';
+import { useDateFormatters } from '../../state/hooks/use_date_formatters';
+import { selectToday } from '../../state/selectors';
+import { SPACING } from '../../theme/spacing';
+
+/** A screen titled with a note's `date`. */
+export default function NoteFrame({ date, headerActions, children }) {
+    const navigation = useNavigation();
+    const today = useAppStore(selectToday);
+    const { formatDate, formatLongDate } = useDateFormatters();
+    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+
+    return (
+        <Screen
+            header={
+                <PrivateView>
+                    <ScreenHeader
+                        title={isThisYear ? formatLongDate(date) : formatDate(date, today)}
+                        onBack={navigation.goBack}
+                        actions={headerActions}
+                    />
+                </PrivateView>
+            }
+        >
+            <PrivateView style={styles.content}>{children}</PrivateView>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: SPACING.lg },
+});
