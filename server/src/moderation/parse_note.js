@@ -1,7 +1,7 @@
 import { readList } from './data_files.js';
 import { foldText, normaliseText } from './normalise_text.js';
 import { compilePhrases, compileTrailingPhrases } from './phrase_patterns.js';
-import { correctTypingError, findKnownSpelling } from './spelling.js';
+import { correctTypingError, decodeLeetspeak, findKnownSpelling } from './spelling.js';
 import { tokeniseText } from './tokenise_text.js';
 import { isKnownWord, isPlaceName } from './vocabulary.js';
 
@@ -24,6 +24,18 @@ export function getTextAfter(tokens, index) {
     return joinWords(tokens.slice(index + 1, index + 1 + CONTEXT_TOKEN_COUNT));
 }
 
+function recogniseWord(word, isCapitalised) {
+    if (!/[\p{L}\p{N}]/u.test(word)) {
+        return { word, isRecognised: true };
+    }
+    // An unknown word with a capital is more likely a name than a typing error.
+    const spelling =
+        findKnownSpelling(word) ?? (isCapitalised ? undefined : correctTypingError(word));
+    return spelling
+        ? { word: spelling, isRecognised: true }
+        : { word: decodeLeetspeak(word), isRecognised: false };
+}
+
 /** Reads the longest known compound ("new york") or the single word at the start of `words`. */
 function readToken(words, isCapitalised, textBefore) {
     for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
@@ -33,13 +45,12 @@ function readToken(words, isCapitalised, textBefore) {
             return { word, wordCount, isCapitalised, isPlace, isRecognised: true };
         }
     }
-    const [word] = words;
-    // An unknown word with a capital is more likely a name than a typing error.
-    const spelling =
-        findKnownSpelling(word) ?? (isCapitalised ? undefined : correctTypingError(word));
-    const isSymbol = !/[\p{L}\p{N}]/u.test(word);
-    const isRecognised = isSymbol || spelling !== undefined;
-    return { word: spelling ?? word, wordCount: 1, isCapitalised, isPlace: false, isRecognised };
+    return {
+        ...recogniseWord(words[0], isCapitalised),
+        wordCount: 1,
+        isCapitalised,
+        isPlace: false,
+    };
 }
 
 function readTokens(text) {

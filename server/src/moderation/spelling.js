@@ -1,13 +1,15 @@
 import { isCommonWord, isKnownWord } from './vocabulary.js';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+const LETTERS_BY_DIGIT = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', 7: 't', 9: 'g' };
 const STRETCHED_LETTER = /([a-z])\1{2,}/g;
 const NUMBER_WITH_UNIT =
     /^\d+(?:st|nd|rd|th|s|am|pm|ish|k|km|m|mi|cm|mm|ft|kg|g|lbs?|oz|ml|l|h|hrs?|mins?|yrs?|yo|mo|x|c|f|p|mph)?$/;
 
 // Shorter words are too often one edit away from a name.
 const CORRECTABLE_WORD = /^[a-z]{6,15}$/;
-const MIN_JOINED_WORD_LENGTH = 4;
+// Below this length only a repeated letter is added or dropped, so "steven" is not "seven".
+const MIN_FREELY_EDITED_LENGTH = 8;
 
 function listUnstretchedSpellings(word) {
     return [word.replace(STRETCHED_LETTER, '$1$1'), word.replace(STRETCHED_LETTER, '$1')];
@@ -15,12 +17,14 @@ function listUnstretchedSpellings(word) {
 
 // The first and last letters are never edited: that is how names differ from words ("roberta").
 function listSingleEdits(word) {
+    const allowsAnyLetter = word.length >= MIN_FREELY_EDITED_LENGTH;
     const edits = [];
     for (let index = 1; index < word.length; index += 1) {
         const head = word.slice(0, index);
         const tail = word.slice(index);
-        edits.push(...ALPHABET.map((letter) => head + letter + tail));
-        if (tail.length > 1) {
+        const letters = allowsAnyLetter ? ALPHABET : [head.at(-1)];
+        edits.push(...letters.map((letter) => head + letter + tail));
+        if (tail.length > 1 && letters.includes(tail[0])) {
             edits.push(head + tail.slice(1));
         }
         if (tail.length > 2) {
@@ -38,25 +42,17 @@ export function findKnownSpelling(word) {
     return listUnstretchedSpellings(word).find(isKnownWord);
 }
 
-function splitJoinedWords(word) {
-    for (
-        let index = MIN_JOINED_WORD_LENGTH;
-        index <= word.length - MIN_JOINED_WORD_LENGTH;
-        index += 1
-    ) {
-        const parts = [word.slice(0, index), word.slice(index)];
-        if (parts.every(isCommonWord)) {
-            return parts.join(' ');
-        }
-    }
-    return undefined;
-}
-
-/** Returns the common words that are one slip away ("tomorow", "gettin", "nevermind"), if any. */
+/** Returns the common word that is one typing error away ("tomorow", "gettin"), or undefined. */
 export function correctTypingError(word) {
     if (!CORRECTABLE_WORD.test(word)) {
         return undefined;
     }
     const candidates = [word.replace(/in$/, 'ing'), ...listSingleEdits(word)];
-    return candidates.find(isCommonWord) ?? splitJoinedWords(word);
+    return candidates.find(isCommonWord);
+}
+
+/** Returns the known word behind digits used as letters ("k1ll"), or `word` itself. */
+export function decodeLeetspeak(word) {
+    const decodedWord = word.replace(/\d/g, (digit) => LETTERS_BY_DIGIT[digit] ?? digit);
+    return isKnownWord(decodedWord) ? decodedWord : word;
 }

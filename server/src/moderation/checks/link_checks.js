@@ -1,4 +1,4 @@
-import { find as findLinks } from 'linkifyjs';
+import * as linkify from 'linkifyjs';
 
 // Top-level domains that are not English words. A missing space makes the others look like links
 // ("tea.It helped"), so they are never certain.
@@ -10,11 +10,17 @@ const DISGUISED_AT = String.raw`(?:@|[ \-_[({]at[ \-_\])}])`;
 const URL_PREFIX = /\b(?:h[tx]{2}ps?:\/\/|www ?[. ] ?[a-z0-9])/i;
 const DOMAIN = new RegExp(DISGUISED_DOMAIN, 'i');
 const EMAIL_ADDRESS = new RegExp(`${DISGUISED_AT} ?[a-z0-9.-]{0,40}${DISGUISED_DOMAIN}`, 'i');
+const MISSING_SPACE = /\.(?:It|So|My|In|At|As|To|No|Now|How|One|Today|Love|Life|Im)$/;
 
 // "@" also abbreviates "at": "@5pm", "dinner @ home".
 const AT_AS_PREPOSITION =
     /@ ?(?:\d{1,2}(?:[:.]\d\d)?(?:am|pm)?|home|work|school|night|lunch|the|my|our|a)(?![\w@]|\.\w)/gi;
 const HANDLE = /(?<![\p{L}\p{N}])@[\p{L}\p{N}_]{2}|(?<![\w/])\/?u\/\w{3}/u;
+
+function findLinks(text, type) {
+    // Few notes have a dot inside a word, and linkify is the slowest step of an ordinary note.
+    return /\S\.\p{L}/u.test(text) ? linkify.find(text, type) : [];
+}
 
 export function hasEmailAddress({ text }) {
     return EMAIL_ADDRESS.test(text) || findLinks(text, 'email').length > 0;
@@ -29,8 +35,7 @@ export function hasLink({ text }) {
 }
 
 export function hasPossibleLink({ text }) {
-    const startsNewSentence = (link) => /\.\p{Lu}\p{Ll}+$/u.test(link.value);
-    return findLinks(text, 'url').some((link) => !startsNewSentence(link));
+    return findLinks(text, 'url').some((link) => !MISSING_SPACE.test(link.value));
 }
 
 export function hasHandle({ text }) {
@@ -39,5 +44,7 @@ export function hasHandle({ text }) {
 
 /** Finds a detached "@", a hashtag, a "$" payment tag, a subreddit or words joined by dots. */
 export function hasPossibleHandle({ text }) {
-    return /@|[#$]\p{L}|\br\/\w|\p{Ll}{2}\.\p{Ll}{2}/u.test(text.replace(AT_AS_PREPOSITION, ''));
+    return /@|[#$]\p{L}|\p{L}#\d|\br\/\w|\p{Ll}{2}\.\p{Ll}{2}/u.test(
+        text.replace(AT_AS_PREPOSITION, ''),
+    );
 }

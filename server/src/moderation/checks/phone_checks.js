@@ -31,7 +31,7 @@ const ORDINARY_NUMBER = new RegExp(
 const FULL_PHONE_NUMBER = /\d(?:[ \-._()]{0,3}\d){9}/;
 const LOCAL_PHONE_NUMBER = /(?<!\d)\d{3}-(?!\d\d00)\d{4}(?!\d)/;
 const SEVEN_ADJACENT_DIGITS = /\d(?:[^a-z\d]{0,4}\d){6}/;
-const NEARBY_DIGIT_GROUPS = /\d{3}\D{1,12}\d{3}\D{1,12}\d{3}|\d{4}\D{1,12}\d{6}/;
+const NEARBY_DIGIT_GROUPS = /\d{3}\D{0,12}\d{3}(?:\D{0,12}\d){3}/;
 
 /** Rewrites spelled and disguised digits as digits, and removes dates, times and amounts. */
 function revealDigits(text) {
