@@ -5,7 +5,7 @@ import { getLockTime } from './gate_schedule';
 /** One week of gates, well below the iOS limit of 64 pending notifications. */
 const MAX_REMINDER_COUNT = 14;
 
-const REMINDER_TEXTS = {
+export const REMINDER_TEXTS = {
     morning: { title: 'Good morning', body: 'There’s a sealed note waiting for you.' },
     night: { title: 'Tonight’s question is here', body: 'Write one thing you’re grateful for.' },
 };

@@ -9,13 +9,12 @@ import { createWriteQueue } from './write_queue';
 
 function handleDamagedValue(context, key) {
     const { services, store } = context;
-    const { launchStatus, profile } = store.getState();
     services.logger.logError(`Value of key ${key} is damaged and moved to a backup key`);
-    if (launchStatus === 'ready') {
+    if (store.getState().launchStatus === 'ready') {
         updateProfile(context, { hasDamagedData: true });
     } else {
         // The stored profile may not be loaded yet, so a write could replace it with the defaults.
-        store.setState({ profile: { ...profile, hasDamagedData: true } });
+        store.setState({ wasDamageFoundAtLaunch: true });
     }
 }
 

@@ -49,6 +49,7 @@ export const INITIAL_STATE = {
     historyStatus: 'loading',
     /** 'loading', 'ready' or 'failed' */
     launchStatus: 'loading',
+    wasDamageFoundAtLaunch: false,
     /** The start of the current minute, in epoch milliseconds. */
     currentMinuteMs: null,
     /** `{ languageTag, regionCode, uses24HourClock }` */

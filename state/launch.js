@@ -21,12 +21,7 @@ async function loadPlainDocuments(context) {
     const documents = await runWithTimeout(LAUNCH_READ_TIMEOUT_MS, () =>
         storage.readPlainDocuments(),
     );
-    // The read itself sets this flag, and the stored profile would overwrite it.
-    const { hasDamagedData } = store.getState().profile;
     store.setState(documents);
-    if (hasDamagedData) {
-        await updateProfile(context, { hasDamagedData });
-    }
 }
 
 /**
@@ -46,6 +41,9 @@ export async function launchApp(context) {
     }
     store.setState({ launchStatus: 'ready' });
 
+    if (store.getState().wasDamageFoundAtLaunch) {
+        await updateProfile(context, { hasDamagedData: true });
+    }
     await loadHistoryPage(context);
     await recoverSubmission(context);
     await loadLookingBack(context);

@@ -8,15 +8,20 @@ import { readOptionalDocument, saveDocument, updateProfile } from './persistence
 const NOTE_TIMEOUT_MS = 4000;
 const MAX_SERVER_REPLACEMENT_COUNT = 3;
 
+async function fetchNote(context, request) {
+    try {
+        return await callApi(context, NOTE_TIMEOUT_MS, request);
+    } catch (error) {
+        context.services.logger.logError('Fetching the morning note failed', error);
+        return null;
+    }
+}
+
 /** @returns the note that `request` yields in time, or else a bundled note. It never rejects. */
 async function obtainNote(context, request) {
     const { services, store } = context;
-    const serverNote =
-        request && store.getState().isConnected
-            ? await callApi(context, NOTE_TIMEOUT_MS, request).catch((error) =>
-                  services.logger.logError('Fetching the morning note failed', error),
-              )
-            : null;
+    const canRequest = request !== null && store.getState().isConnected;
+    const serverNote = canRequest ? await fetchNote(context, request) : null;
     const now = services.clock.getNow();
     return serverNote
         ? createReadNote(serverNote, 'server', now)

@@ -1,3 +1,4 @@
+import { Platform, ReactNativeVersion } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -9,3 +10,9 @@ jest.mock(
 );
 
 setUpTests();
+
+// The preset reports version 1000.0, for which React Navigation uses a deprecated API.
+Object.assign(Platform.constants.reactNativeVersion, {
+    major: ReactNativeVersion.major,
+    minor: ReactNativeVersion.minor,
+});

@@ -1,0 +1,75 @@
+import {
+    launchAtNightGate,
+    launchSetUpApp,
+    restartApp,
+    setConnected,
+    writeNightNote,
+} from '../tests/support/headless_app';
+import { advanceTimers, flushPromises } from '../tests/support/timers';
+
+async function deleteAllOffline() {
+    const app = await launchAtNightGate();
+    await writeNightNote(app, 'warm soup', 'shared');
+    await setConnected(app, false);
+    await app.actions.deleteAllData();
+    await flushPromises();
+    return app;
+}
+
+test('offline, only the old credentials remain on the phone', async () => {
+    const { phone } = await deleteAllOffline();
+
+    expect([...phone.keyValueStore.items.keys(), ...phone.secureStore.items.keys()]).toEqual([
+        'dawnpost.retiredCredentials',
+    ]);
+});
+
+test('the server copies are deleted after a restart and a reconnect', async () => {
+    const app = await restartApp(await deleteAllOffline());
+
+    await setConnected(app, true);
+
+    expect(app.phone.server.getNotes()).toEqual([]);
+});
+
+test('the old credentials are removed once the server has deleted their writer', async () => {
+    const app = await deleteAllOffline();
+
+    await setConnected(app, true);
+
+    expect([...app.phone.secureStore.items.keys()]).toEqual([]);
+});
+
+test('the scheduled lock and the selection are cleared', async () => {
+    const { phone } = await deleteAllOffline();
+
+    expect(phone.appBlocker.getNativeState()).toMatchObject({ lockAt: null, selectionToken: null });
+});
+
+test('an upload in flight does not outlive the deletion', async () => {
+    const app = await launchAtNightGate();
+    app.phone.server.setInterceptor(async (request, handleRequest) => {
+        await new Promise((resolve) => setTimeout(resolve, request.method === 'POST' ? 3000 : 0));
+        return handleRequest(request);
+    });
+    await writeNightNote(app, 'warm soup', 'shared');
+
+    await app.actions.deleteAllData();
+    await advanceTimers(4000);
+
+    expect(app.phone.server.getNotes()).toEqual([]);
+});
+
+test('deletion is refused when the gate time arrived during the confirmation', async () => {
+    const { phone, actions } = await launchSetUpApp();
+    phone.clock.setTime('2027-01-08T07:00');
+
+    expect(await actions.deleteAllData()).toBe('locked');
+});
+
+test('a failed erasure is reported', async () => {
+    const { phone, actions } = await launchSetUpApp();
+    phone.keyValueStore.setFailures({ write: true });
+
+    expect(await actions.deleteAllData()).toBe('failed');
+});

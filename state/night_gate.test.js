@@ -1,0 +1,115 @@
+import { startAppProcess } from '../tests/support/app_process';
+import {
+    launchAtNightGate,
+    launchHeadlessApp,
+    moveClockTo,
+    restartApp,
+    writeNightNote,
+} from '../tests/support/headless_app';
+import { flushPromises } from '../tests/support/timers';
+import { selectIsLocked } from './selectors';
+
+const CYCLE_ID = '2027-01-08-night';
+/** More steps than a submission and its upload have. */
+const CRASH_STEP_INDEXES = Array.from({ length: 14 }, (_, index) => index);
+
+test('the draft survives a restart', async () => {
+    const app = await launchAtNightGate();
+
+    await app.actions.editDraft('a half-written tho');
+
+    expect((await restartApp(app)).getState().draft.body).toBe('a half-written tho');
+});
+
+test('a submission clears the draft', async () => {
+    const app = await launchAtNightGate();
+
+    await writeNightNote(app, 'warm soup');
+
+    expect((await restartApp(app)).getState().draft).toEqual({ body: '', submission: null });
+});
+
+test('a draft that is too short keeps the shield', async () => {
+    const app = await launchAtNightGate();
+
+    await writeNightNote(app, 'tea');
+
+    expect(app.phone.appBlocker.isAppBlocked()).toBe(true);
+});
+
+test('a double tap submits once', async () => {
+    const { actions, getState } = await launchAtNightGate();
+    await actions.editDraft('warm soup');
+
+    await Promise.all([actions.submitNightNote(CYCLE_ID), actions.submitNightNote(CYCLE_ID)]);
+
+    expect(getState().notes).toHaveLength(1);
+});
+
+test('a note written after midnight belongs to the previous date', async () => {
+    const app = await launchAtNightGate();
+    await moveClockTo(app, '2027-01-09T02:00');
+
+    expect((await writeNightNote(app, 'warm soup')).date).toBe('2027-01-08');
+});
+
+test('a note finished after the morning time is saved, and the morning gate applies', async () => {
+    const { phone, actions, getState } = await launchAtNightGate();
+    await actions.editDraft('warm soup');
+    phone.clock.setTime('2027-01-09T07:01');
+
+    await actions.submitNightNote(CYCLE_ID);
+
+    expect(getState()).toMatchObject({
+        notes: [{ date: '2027-01-08' }],
+        gate: { lockedCycle: { id: '2027-01-09-morning' } },
+    });
+});
+
+test('a failing secure store does not keep the gate closed', async () => {
+    const app = await launchAtNightGate();
+    app.phone.secureStore.setFailures({ read: true, write: true });
+
+    await writeNightNote(app, 'warm soup');
+
+    expect(app.phone.appBlocker.isAppBlocked()).toBe(false);
+});
+
+test('a note that could not be written is saved by a retry', async () => {
+    const app = await launchAtNightGate();
+    app.phone.keyValueStore.setFailures({ write: true });
+    await writeNightNote(app, 'warm soup');
+
+    app.phone.keyValueStore.setFailures({});
+    await app.actions.retryUnsavedChanges();
+
+    expect((await restartApp(app)).getState().notes).toMatchObject([
+        { text: "I'm grateful for warm soup" },
+    ]);
+});
+
+test.each(CRASH_STEP_INDEXES)(
+    'a crash at step %d of sharing leaves exactly one note on the phone and the server',
+    async (stepIndex) => {
+        const { phone, actions, stopApp } = await launchAtNightGate();
+        await actions.setVisibility('shared');
+        await actions.editDraft('warm soup');
+        stopApp();
+        const appProcess = startAppProcess(phone);
+        await appProcess.runTask(({ launchApp }) => launchApp());
+
+        await appProcess.runTask(({ submitNightNote }) => submitNightNote(CYCLE_ID), {
+            kind: 'crash',
+            stepIndex,
+        });
+        const app = await launchHeadlessApp(phone);
+        if (selectIsLocked(app.getState())) {
+            await app.actions.submitNightNote(CYCLE_ID);
+            await flushPromises();
+        }
+
+        const expectedNotes = [{ text: "I'm grateful for warm soup" }];
+        expect(app.getState().notes).toMatchObject(expectedNotes);
+        expect(phone.server.getNotes()).toMatchObject(expectedNotes);
+    },
+);

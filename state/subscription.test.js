@@ -1,0 +1,75 @@
+import {
+    launchAtMorningGate,
+    launchSetUpApp,
+    moveClockTo,
+    reopenFromBackground,
+    setConnected,
+} from '../tests/support/headless_app';
+import { selectLockingProblem } from './selectors';
+
+/** The trial starts on 8 January at noon, so it ends between this day's two gates. */
+async function passLastTrialGate(app) {
+    await moveClockTo(app, '2027-01-11T07:00');
+    await app.actions.passMorningGate('2027-01-11-morning');
+}
+
+test('a purchase schedules the first lock', async () => {
+    const { phone, actions } = await launchSetUpApp({ isSubscribed: false });
+
+    await actions.purchaseSubscription();
+
+    expect(phone.appBlocker.getNativeState().lockAt).toBe('2027-01-08T07:00:00.000Z');
+});
+
+test('a lock after the end of a renewing trial is scheduled', async () => {
+    const app = await launchSetUpApp({ time: '2027-01-08T12:00' });
+
+    await passLastTrialGate(app);
+
+    expect(app.phone.appBlocker.getNativeState().lockAt).toBe('2027-01-11T21:30:00.000Z');
+});
+
+test('a lock after the end of a cancelled trial is not scheduled', async () => {
+    const app = await launchSetUpApp({ time: '2027-01-08T12:00' });
+    app.phone.billing.cancelRenewal();
+    await reopenFromBackground(app);
+
+    await passLastTrialGate(app);
+
+    expect(app.phone.appBlocker.getNativeState().lockAt).toBeNull();
+});
+
+test('a lapse keeps the current shield', async () => {
+    const app = await launchAtMorningGate();
+    app.phone.billing.expireSubscription();
+
+    await reopenFromBackground(app);
+
+    expect(app.phone.appBlocker.isAppBlocked()).toBe(true);
+});
+
+test('a store error keeps the cached entitlement', async () => {
+    const app = await launchSetUpApp();
+    app.phone.billing.setResult('getEntitlement', 'error');
+
+    await reopenFromBackground(app);
+
+    expect(selectLockingProblem(app.getState())).toBeNull();
+});
+
+test('locking stops after 7 days offline', async () => {
+    const app = await launchSetUpApp();
+    await setConnected(app, false);
+
+    await moveClockTo(app, '2027-01-15T07:00');
+    await app.actions.passMorningGate('2027-01-15-morning');
+    await reopenFromBackground(app);
+
+    expect(selectLockingProblem(app.getState())).toBe('unverified');
+});
+
+test('restoring without a purchase finds nothing', async () => {
+    const { actions } = await launchSetUpApp({ isSubscribed: false });
+
+    expect(await actions.restorePurchases()).toBe('nothingToRestore');
+});
