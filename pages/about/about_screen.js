@@ -25,7 +25,7 @@ export default function AboutScreen({ navigation }) {
     return (
         <Screen header={<ScreenHeader title="About" onBack={navigation.goBack} />}>
             <SkyCard phase={isDark ? 'night' : 'dawn'} size="tallCard" style={styles.banner}>
-                <AppText variant="title">Dawnpost</AppText>
+                <AppText variant="heading">Dawnpost</AppText>
                 <AppText variant="detail">Version {appInfo.version}</AppText>
                 <Envelope width={132} style={styles.envelope} />
             </SkyCard>

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+
+import AppText from '../../../components/app_text';
+import Card from '../../../components/card';
+import FeatureRow from '../../../components/feature_row';
+import { SPACING } from '../../../theme/spacing';
+
+export default function ImportGuide() {
+    return (
+        <>
+            <AppText color="textMuted">
+                Bring back the notes from a Dawnpost export. Its file name starts with
+                “dawnpost-notes”.
+            </AppText>
+            <Card style={styles.card}>
+                <FeatureRow
+                    iconName="playlist-plus"
+                    title="Only what’s missing"
+                    description="Notes that are already here stay as they are, so importing twice is safe."
+                />
+                <FeatureRow
+                    iconName="archive-outline"
+                    title="Nothing is uploaded"
+                    description="Notes you wrote come back as archive copies, and aren’t shared again."
+                />
+            </Card>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: SPACING.lg },
+});
