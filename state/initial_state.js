@@ -50,6 +50,8 @@ export const INITIAL_STATE = {
     /** 'loading', 'ready' or 'failed' */
     launchStatus: 'loading',
     wasDamageFoundAtLaunch: false,
+    /** When the plain gate was passed while storage was unreadable. */
+    plainGatePassedAt: null,
     /** The start of the current minute, in epoch milliseconds. */
     currentMinuteMs: null,
     /** `{ languageTag, regionCode, uses24HourClock }` */

@@ -2,7 +2,8 @@ import { loadHistoryPage, loadLookingBack } from './history';
 import { loadDraft, recoverSubmission } from './night_gate';
 import { refreshStats } from './note_stats';
 import { updateProfile } from './persistence';
-import { readBlockerStatus, reconcileShield } from './shield';
+import { reconcileLoadedGate } from './plain_gate';
+import { readBlockerStatus } from './shield';
 import { refreshEntitlement } from './subscription';
 import { flushOutbox } from './sync';
 import { runWithTimeout } from './timeout';
@@ -32,7 +33,7 @@ export async function launchApp(context) {
     const { services, store } = context;
     try {
         await loadPlainDocuments(context);
-        await Promise.all([reconcileShield(context), loadDraft(context)]);
+        await Promise.all([reconcileLoadedGate(context), loadDraft(context)]);
     } catch (error) {
         services.logger.logError('Launch failed', error);
         await readBlockerStatus(context);

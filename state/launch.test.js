@@ -45,6 +45,16 @@ test('the plain gate schedules a lock 12 hours later', async () => {
     expect(phone.appBlocker.getNativeState().lockAt).toBe('2027-01-08T19:00:00.000Z');
 });
 
+test('a plain gate counts for the locked cycle once storage recovers', async () => {
+    const { phone, actions } = await launchShieldedWithUnreadableStorage();
+    await actions.passPlainGate();
+    phone.keyValueStore.setFailures({});
+
+    await actions.launchApp();
+
+    expect(phone.appBlocker.isAppBlocked()).toBe(false);
+});
+
 test('a shield leads to a gate when the local store is lost', async () => {
     const app = await launchAtMorningGate();
     app.phone.keyValueStore.items.clear();

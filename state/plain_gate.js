@@ -1,13 +1,17 @@
 import { addHours } from 'date-fns/addHours';
 
-import { passGate, readBlockerStatus } from './shield';
+import { passCycle } from '../domain/gate_cycle';
+import { findLatestCycle } from '../domain/gate_schedule';
+import { passGate, readBlockerStatus, updateGate } from './shield';
 
 const FALLBACK_OPEN_HOURS = 12;
 
 /** Without the stored schedule, the next lock uses a fixed delay and the system's selection. */
 async function unlockWithoutStorage(context) {
     const { appBlocker, clock, logger } = context.services;
-    const lockAt = addHours(clock.getNow(), FALLBACK_OPEN_HOURS);
+    const now = clock.getNow();
+    context.store.setState({ plainGatePassedAt: now });
+    const lockAt = addHours(now, FALLBACK_OPEN_HOURS);
     await appBlocker
         .scheduleShield({ lockAt, selectionToken: null })
         .catch((error) => logger.logError('Scheduling the fallback lock failed', error));
@@ -29,4 +33,18 @@ export async function passPlainGate(context) {
     }
     const status = await readBlockerStatus(context);
     return !status?.isShieldActive;
+}
+
+/** The first reconciliation of a launch: a plain gate passed before it counts for its cycle. */
+export function reconcileLoadedGate(context) {
+    const { plainGatePassedAt } = context.store.getState();
+    return updateGate(context, (gate, { shieldId }) => {
+        if (!plainGatePassedAt) {
+            return gate;
+        }
+        return passCycle(gate, {
+            cycleId: findLatestCycle(gate.schedule, plainGatePassedAt).id,
+            shieldId,
+        });
+    });
 }

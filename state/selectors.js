@@ -28,6 +28,9 @@ export function selectSubscriptionStatus(state) {
  * @returns {'notSubscribed' | 'lapsed' | 'unverified' | 'permission' | 'selection' | 'failure' | null}
  */
 export function selectLockingProblem({ gate, blocker, currentMinuteMs }) {
+    if (blocker.failure === 'remove') {
+        return 'failure';
+    }
     if (!gate.nextCycle) {
         const upcomingCycle = findUpcomingCycle(gate.schedule, new Date(currentMinuteMs));
         const status = getSubscriptionStatus(

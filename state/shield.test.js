@@ -111,6 +111,17 @@ test('a scheduling failure is reported as a locking problem', async () => {
     expect(selectLockingProblem(app.getState())).toBe('failure');
 });
 
+test('a failed removal is reported before a lapse', async () => {
+    const app = await launchAtMorningGate();
+    app.phone.billing.expireSubscription();
+    await reopenFromBackground(app);
+    app.phone.appBlocker.setMethodFailing('removeShield');
+
+    await app.actions.passMorningGate(CYCLE_ID);
+
+    expect(selectLockingProblem(app.getState())).toBe('failure');
+});
+
 describe('after the permission is revoked', () => {
     async function revokeAtMorningGate(permissionKind) {
         const app = await launchAtMorningGate({ permissionKind });
