@@ -56,11 +56,13 @@ export default function GateStatus({ selectionFlow }) {
     if (problem) {
         return <LockingProblem problem={problem} selectionFlow={selectionFlow} isLocked={false} />;
     }
+    // A no-break space keeps "9:30 PM" on one line.
+    const lockTime = formatTime(new Date(nextCycle.lockAt)).replace(' ', '\u00A0');
     return (
         <SkyStatus
             phase={nextCycle.kind === 'night' ? 'day' : 'night'}
             iconName="lock-open-variant-outline"
-            title={`Open until ${formatTime(new Date(nextCycle.lockAt))}`}
+            title={`Open until ${lockTime}`}
             message={<GateCountdown cycle={nextCycle} />}
         />
     );

@@ -12,7 +12,7 @@ import { useAppTheme } from '../../theme/app_theme';
 import { RADII, SPACING } from '../../theme/spacing';
 import { chooseTint, getCaption, getMarkers } from './note_card_content';
 
-const ICON_SIZE = 15;
+const ICON_SIZE = 16;
 
 export default function NoteCard({ note }) {
     const navigation = useNavigation();
@@ -30,8 +30,8 @@ export default function NoteCard({ note }) {
             style={[styles.card, { backgroundColor }]}
         >
             {!note.isFlagged && <NoteText text={note.text} style={styles.text} />}
-            <View style={styles.row}>
-                <Icon name={caption.iconName} size={ICON_SIZE} />
+            <View style={[styles.row, styles.caption]}>
+                <Icon name={caption.iconName} size={ICON_SIZE} style={styles.captionIcon} />
                 <AppText variant="captionStrong" style={styles.label}>
                     {caption.label}
                 </AppText>
@@ -54,5 +54,8 @@ const styles = StyleSheet.create({
     card: { paddingHorizontal: 14, paddingVertical: SPACING.lg, borderRadius: RADII.card },
     text: { marginBottom: SPACING.md },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+    // The icon stays beside the first line of a label that wraps.
+    caption: { alignItems: 'baseline' },
+    captionIcon: { top: 2 },
     label: { flex: 1 },
 });

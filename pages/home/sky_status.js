@@ -18,11 +18,13 @@ export default function SkyStatus({ phase, iconName, title, message, button }) {
     return (
         <SkyCard phase={phase} size={button ? 'tallCard' : 'card'}>
             <View accessible style={styles.texts}>
-                <CardOverline
-                    iconName={iconName}
-                    label={selection ? formatSelection(selection) : 'Your apps'}
-                />
-                <AppText variant="title">{title}</AppText>
+                <View style={styles.heading}>
+                    <CardOverline
+                        iconName={iconName}
+                        label={selection ? formatSelection(selection) : 'Your apps'}
+                    />
+                    <AppText variant="title">{title}</AppText>
+                </View>
                 <AppText>{message}</AppText>
             </View>
             {button && <View style={styles.button}>{button}</View>}
@@ -31,6 +33,7 @@ export default function SkyStatus({ phase, iconName, title, message, button }) {
 }
 
 const styles = StyleSheet.create({
-    texts: { gap: SPACING.xs, marginEnd: SUN_CLEARANCE, marginBottom: HILL_CLEARANCE },
+    texts: { gap: SPACING.xs, marginBottom: HILL_CLEARANCE },
+    heading: { gap: SPACING.xs, marginEnd: SUN_CLEARANCE },
     button: { marginTop: SPACING.lg },
 });
