@@ -5,16 +5,20 @@ import AppText from './app_text';
 import Envelope from './envelope';
 import IconTile from './icon_tile';
 
-/** Shows the sealed envelope unless `iconName` is given. `children` holds an optional button. */
-export default function EmptyState({ iconName, tone, title, message, style, children }) {
+/** Shows the sealed envelope unless `iconName` or `artwork` is given. `children` is a button. */
+export default function EmptyState({
+    iconName,
+    tone,
+    artwork = <Envelope width={120} />,
+    title,
+    message,
+    style,
+    children,
+}) {
     return (
         <View style={[styles.container, style]}>
             <View style={styles.artwork}>
-                {iconName ? (
-                    <IconTile iconName={iconName} tone={tone} size={64} />
-                ) : (
-                    <Envelope width={120} />
-                )}
+                {iconName ? <IconTile iconName={iconName} tone={tone} size={64} /> : artwork}
             </View>
             <AppText variant="letterSmall" align="center">
                 {title}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompact } from '../theme/layout';
 import { SPACING } from '../theme/spacing';
 import LetterHeader from './letter_header';
 import LetterPaper from './letter_paper';
@@ -8,11 +9,11 @@ import NoteText from './note_text';
 const MAX_LARGE_TEXT_LENGTH = 110;
 const MAX_MEDIUM_TEXT_LENGTH = 170;
 
-function getTextVariant(text) {
+function getTextVariant(text, isCompact) {
     if (text.length <= MAX_LARGE_TEXT_LENGTH) {
-        return 'letter';
+        return isCompact ? 'letterMedium' : 'letter';
     }
-    return text.length <= MAX_MEDIUM_TEXT_LENGTH ? 'letterMedium' : 'letterSmall';
+    return text.length <= MAX_MEDIUM_TEXT_LENGTH && !isCompact ? 'letterMedium' : 'letterSmall';
 }
 
 /**
@@ -29,11 +30,13 @@ export default function Letter({
     contentRef,
     style,
 }) {
+    const textVariant = getTextVariant(text, useIsCompact());
+
     return (
         <LetterPaper style={style}>
             <View ref={contentRef} accessible style={styles.content}>
                 <LetterHeader origin={origin} placeLabel={placeLabel} date={date} />
-                <NoteText text={text} variant={getTextVariant(text)} prefixColor="accent" />
+                <NoteText text={text} variant={textVariant} prefixColor="accent" />
             </View>
             {actions && <View style={styles.actions}>{actions}</View>}
         </LetterPaper>

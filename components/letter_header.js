@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatPlacePhrase, getCountryCode } from '../domain/place_label';
+import { useFontScale } from '../theme/layout';
 import { SPACING } from '../theme/spacing';
 import { FONT_FAMILIES } from '../theme/typography';
 import AppText from './app_text';
 import Postmark from './postmark';
+
+// Above this scale, the attribution needs the letter's whole width.
+const MAX_ROW_FONT_SCALE = 1.3;
 
 function getAttributionParts(origin, placeLabel) {
     const place = formatPlacePhrase(placeLabel);
@@ -23,9 +27,10 @@ function getAttributionParts(origin, placeLabel) {
 
 export default function LetterHeader({ origin, placeLabel, date }) {
     const { before, emphasis, after } = getAttributionParts(origin, placeLabel);
+    const isStacked = useFontScale() > MAX_ROW_FONT_SCALE;
 
     return (
-        <View style={styles.header}>
+        <View style={isStacked ? styles.stack : styles.row}>
             <AppText variant="label" color="textMuted" style={styles.attribution}>
                 {before}
                 <AppText variant="label">{emphasis}</AppText>
@@ -37,6 +42,7 @@ export default function LetterHeader({ origin, placeLabel, date }) {
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-    attribution: { flex: 1, fontFamily: FONT_FAMILIES.sans },
+    stack: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    attribution: { width: '100%', flexShrink: 1, fontFamily: FONT_FAMILIES.sans },
 });

@@ -4,6 +4,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useThemedStyles } from '../theme/app_theme';
 import { moveScreenReaderFocus } from './screen_reader';
 
+/** An upper bound for the system's fade, after which a closed modal is gone. */
+export const MODAL_FADE_DURATION_MS = 600;
+
 /**
  * The native modal behind sheets and dialogs. `onClose` runs on Android Back, VoiceOver's escape
  * gesture and a press on the scrim. iOS presents one modal at a time: never nest two, and never

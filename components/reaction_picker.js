@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../theme/app_theme';
+import { useFontScale } from '../theme/layout';
 import { PAPER_COLORS } from '../theme/palettes';
 import { RADII, SPACING } from '../theme/spacing';
 import AppText from './app_text';
@@ -8,9 +9,12 @@ import Icon from './icon';
 import { REACTIONS } from './reactions';
 import Touchable from './touchable';
 
+const MIN_OPTION_WIDTH = 80;
+
 /** `isOnSky` draws the options as paper instead of outlined cards. */
 export default function ReactionPicker({ value, onChange, isDisabled = false, isOnSky = false }) {
     const styles = useThemedStyles(createStyles);
+    const flexBasis = MIN_OPTION_WIDTH * useFontScale();
     const unselectedColor = isDisabled ? 'textMuted' : 'text';
 
     return (
@@ -27,6 +31,7 @@ export default function ReactionPicker({ value, onChange, isDisabled = false, is
                         onPress={() => onChange(reaction.value)}
                         style={[
                             styles.option,
+                            { flexBasis },
                             isOnSky && styles.paper,
                             isSelected && styles.selected,
                         ]}
@@ -51,7 +56,6 @@ function createStyles({ colors }) {
         group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
         option: {
             flexGrow: 1,
-            minWidth: '28%',
             alignItems: 'center',
             gap: SPACING.xs,
             paddingHorizontal: SPACING.xs,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '../theme/app_theme';
+import { useIsCompact } from '../theme/layout';
 import { SHADOWS } from '../theme/palettes';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '../theme/spacing';
 import AppText from './app_text';
@@ -11,6 +12,7 @@ const TRACK_PADDING = 2;
 /** `label` is the group's accessible name. Each of `options` is `{ value, label }`. */
 export default function SegmentControl({ label, options, value, onChange, style }) {
     const styles = useThemedStyles(createStyles);
+    const isCompact = useIsCompact();
 
     return (
         <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
@@ -22,7 +24,11 @@ export default function SegmentControl({ label, options, value, onChange, style 
                         role="radio"
                         aria-checked={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={[styles.segment, isSelected && styles.selected]}
+                        style={[
+                            styles.segment,
+                            !isCompact && styles.equalWidth,
+                            isSelected && styles.selected,
+                        ]}
                     >
                         <AppText
                             variant="label"
@@ -51,13 +57,14 @@ function createStyles({ colors }) {
         segment: {
             flexGrow: 1,
             flexShrink: 1,
-            minWidth: '40%',
+            minWidth: '42%',
             minHeight: MIN_TARGET_SIZE,
             justifyContent: 'center',
             paddingHorizontal: SPACING.sm,
             paddingVertical: SPACING.xs,
             borderRadius: RADII.card - TRACK_PADDING,
         },
+        equalWidth: { flexBasis: 0 },
         selected: { backgroundColor: colors.surfaceSelected, boxShadow: SHADOWS.control },
     });
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SKY_COLORS } from '../theme/palettes';
 import Hills from './artwork/hills';
@@ -9,10 +10,11 @@ import SkyGradient from './artwork/sky_gradient';
 import Stars from './artwork/stars';
 import Sun from './artwork/sun';
 
+// On a full screen, the nearest hill extends this far down, behind the footer's button.
+const FOOTER_HEIGHT = 72;
 const DAY_SUN_RADIUS = 19;
 const CARD_LAYOUT = {
     hillHeight: 44,
-    groundHeight: 0,
     dawnSunRadius: 29,
     dawnSunPosition: { left: '81%', top: '4%' },
     moonPosition: { right: 36, top: 26 },
@@ -24,7 +26,6 @@ const LAYOUTS = {
     tallCard: { ...CARD_LAYOUT, hillHeight: 92 },
     hero: {
         hillHeight: '30%',
-        groundHeight: 0,
         dawnSunRadius: 40,
         dawnSunPosition: { left: '77%', top: '4%' },
         moonPosition: { left: '11%', top: '31%' },
@@ -33,7 +34,6 @@ const LAYOUTS = {
     // No moonPosition: a screen places the Moon in its own layout, clear of its text.
     screen: {
         hillHeight: '17%',
-        groundHeight: 92,
         dawnSunRadius: 52,
         dawnSunPosition: { left: '64%', top: '42%' },
         starCount: 44,
@@ -49,7 +49,9 @@ const LAYOUTS = {
 function Sky({ phase, size = 'screen', sunStyle }) {
     const colors = SKY_COLORS[phase];
     const layout = LAYOUTS[size];
-    const groundStyle = { height: layout.groundHeight, backgroundColor: colors.hills[2] };
+    const insets = useSafeAreaInsets();
+    const groundHeight = size === 'screen' ? FOOTER_HEIGHT + insets.bottom : 0;
+    const groundStyle = { height: groundHeight, backgroundColor: colors.hills[2] };
 
     return (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.sky]}>

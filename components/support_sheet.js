@@ -11,7 +11,7 @@ import Touchable from './touchable';
 
 const GATE_WORDING = {
     title: 'Some nights are hard',
-    message: 'It can be very small. Pick a beginning and finish it in your own words.',
+    message: 'Your note can be very small. Pick a beginning and finish it in your own words.',
 };
 const HELD_NOTE_WORDING = {
     title: 'You don’t have to carry this alone',

@@ -10,6 +10,9 @@ export const FONT_FAMILIES = {
 /** Layouts are designed for text at up to 200%. */
 export const MAX_FONT_SCALE = 2;
 
+/** Large styles grow less, as the system's own do, so that long words still fit on a line. */
+export const MAX_FONT_SCALE_BY_VARIANT = { display: 1.3, title: 1.5, heading: 1.7 };
+
 export const TYPOGRAPHY = {
     display: { fontFamily: FONT_FAMILIES.serifStrong, fontSize: 46, lineHeight: 54 },
     title: { fontFamily: FONT_FAMILIES.serifStrong, fontSize: 30, lineHeight: 36 },

@@ -19,7 +19,8 @@ const WORDING = {
     render: {
         iconName: 'weather-cloudy-alert',
         title: 'Something went wrong',
-        message: 'Dawnpost couldn’t show this screen. Your notes and settings are safe.',
+        message:
+            'Dawnpost couldn’t show this screen. Your notes and settings are safe. If it happens again, close the app and reopen it.',
     },
 };
 const PASSED_MESSAGE = 'Your apps are open.';

@@ -8,6 +8,7 @@ import EnvelopeBack from '../../components/envelope_back';
 import EnvelopeFront from '../../components/envelope_front';
 import Touchable from '../../components/touchable';
 import { useServices } from '../../state/hooks/app_context';
+import { useIsCompact } from '../../theme/layout';
 import { PAPER_COLORS } from '../../theme/palettes';
 import { RADII, SPACING } from '../../theme/spacing';
 import RisingLetter from './rising_letter';
@@ -22,7 +23,7 @@ function useEnvelopeFrame(greetingHeight) {
 
     return useMemo(() => {
         const shape = getEnvelopeShape(Math.min(MAX_ENVELOPE_WIDTH, width * 0.82, height * 0.4));
-        const gap = Math.max(SPACING.xl, height * 0.25 - 124);
+        const gap = Math.max(SPACING.xxxl, height * 0.25 - 124);
         return { ...shape, top: greetingHeight + gap };
     }, [greetingHeight, height, width]);
 }
@@ -33,6 +34,7 @@ function useEnvelopeFrame(greetingHeight) {
  */
 export default function EnvelopeStage({ title, subtitle, isOpen, onOpen, letter, children }) {
     const { haptics } = useServices();
+    const isCompact = useIsCompact();
     const [greetingHeight, setGreetingHeight] = useState(0);
     const frame = useEnvelopeFrame(greetingHeight);
     const opening = useEnvelopeOpening(isOpen);
@@ -55,7 +57,12 @@ export default function EnvelopeStage({ title, subtitle, isOpen, onOpen, letter,
                         onLayout={(event) => setGreetingHeight(event.nativeEvent.layout.height)}
                         style={styles.greeting}
                     >
-                        <AppText role="heading" variant="title" align="center" style={styles.title}>
+                        <AppText
+                            role="heading"
+                            variant="title"
+                            align="center"
+                            style={!isCompact && styles.largeTitle}
+                        >
                             {title}
                         </AppText>
                         <AppText align="center">{subtitle}</AppText>
@@ -102,7 +109,7 @@ export default function EnvelopeStage({ title, subtitle, isOpen, onOpen, letter,
 const styles = StyleSheet.create({
     leaving: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
     greeting: { gap: SPACING.sm },
-    title: { fontSize: 34, lineHeight: 42 },
+    largeTitle: { fontSize: 34, lineHeight: 42 },
     hint: {
         alignSelf: 'center',
         marginTop: SPACING.xxl,

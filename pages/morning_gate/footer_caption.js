@@ -9,7 +9,7 @@ export default function FooterCaption({ iconName, text }) {
     return (
         <View style={styles.caption}>
             <Icon name={iconName} size={16} />
-            <AppText variant="detail" style={styles.text}>
+            <AppText variant="detail" align="center" style={styles.text}>
                 {text}
             </AppText>
         </View>

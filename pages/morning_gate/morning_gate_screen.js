@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import FlagSheet from '../../components/flag_sheet';
 import IconButton from '../../components/icon_button';
 import ReactionPicker from '../../components/reaction_picker';
+import { usePendingAction } from '../../components/use_pending_action';
 import { parseCycleId } from '../../domain/cycle';
 import { formatSelection } from '../../domain/formatters';
 import { useGateNavigation } from '../../navigation/use_gate_navigation';
@@ -39,8 +40,6 @@ export default function MorningGateScreen({ route }) {
 
     const [isOpen, setIsOpen] = useState(false);
     const [isFlagSheetVisible, setIsFlagSheetVisible] = useState(false);
-    const [isReplacing, setIsReplacing] = useState(false);
-    const [isPassing, setIsPassing] = useState(false);
 
     const note = useMorningNote(cycleId, isOpen);
     const isNoteVisible = isOpen && note !== null;
@@ -54,25 +53,14 @@ export default function MorningGateScreen({ route }) {
         }
     }, [haptics, remainingSeconds]);
 
-    async function replaceNote(reason) {
-        setIsReplacing(true);
-        try {
-            await flagNote(note.id, reason);
-        } finally {
-            setIsReplacing(false);
-            setIsFlagSheetVisible(false);
-        }
-    }
-
-    async function passGate() {
-        setIsPassing(true);
-        try {
-            await passMorningGate(cycleId);
-            openCurrentGate();
-        } finally {
-            setIsPassing(false);
-        }
-    }
+    const [isReplacing, replaceNote] = usePendingAction(async (reason) => {
+        await flagNote(note.id, reason);
+        setIsFlagSheetVisible(false);
+    });
+    const [isPassing, passGate] = usePendingAction(async () => {
+        await passMorningGate(cycleId);
+        openCurrentGate();
+    });
 
     const isBundled = note?.source === 'bundled';
     const isLoading = note === null || isReplacing;

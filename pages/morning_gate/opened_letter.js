@@ -2,17 +2,19 @@ import { useEffect, useRef } from 'react';
 
 import FadeInView from '../../components/fade_in_view';
 import Letter from '../../components/letter';
+import { MODAL_FADE_DURATION_MS } from '../../components/modal_overlay';
 import { moveScreenReaderFocus } from '../../components/screen_reader';
-
-// A screen reader ignores a focus request for a transparent view or one behind a closing sheet.
-const FOCUS_DELAY_MS = 600;
 
 /** A Letter that takes screen-reader focus on mount. Key it by note, so a replacement does too. */
 export default function OpenedLetter(letterProps) {
     const contentRef = useRef(null);
 
     useEffect(() => {
-        const timeoutId = setTimeout(() => moveScreenReaderFocus(contentRef), FOCUS_DELAY_MS);
+        // Screen readers ignore a view that is still transparent or behind the closing flag sheet.
+        const timeoutId = setTimeout(
+            () => moveScreenReaderFocus(contentRef),
+            MODAL_FADE_DURATION_MS,
+        );
         return () => clearTimeout(timeoutId);
     }, []);
 

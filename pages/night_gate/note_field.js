@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/app_text';
 import AppTextInput from '../../components/app_text_input';
@@ -8,20 +8,21 @@ import NoteText from '../../components/note_text';
 import { useAnnouncement } from '../../components/screen_reader';
 import { MAX_NOTE_LENGTH, NOTE_PREFIX, getNoteLength } from '../../domain/note_text';
 import { useThemedStyles } from '../../theme/app_theme';
+import { useFontScale } from '../../theme/layout';
 import { RADII, SPACING } from '../../theme/spacing';
-import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../theme/typography';
+import { TYPOGRAPHY } from '../../theme/typography';
 
 const MIN_INPUT_HEIGHT = 3 * TYPOGRAPHY.letterSmall.lineHeight;
-const MAX_FIELD_HEIGHT = 340;
+// Fits the longest note on a 390-point screen.
+const MAX_FIELD_HEIGHT = 304;
 
 /**
  * The field takes the height that the keyboard leaves, and its text scrolls inside it, so the
  * counter and the controls below stay in view. The prefix is outside the editable `body`.
  */
-export default function NoteField({ body, onChangeBody, error, caption, onLayout }) {
+export default function NoteField({ body, onChangeBody, error, caption, inputRef, onLayout }) {
     const styles = useThemedStyles(createStyles);
-    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-    const inputRef = useRef(null);
+    const fontScale = useFontScale();
     const [isFocused, setIsFocused] = useState(false);
     const noteLength = getNoteLength(body);
     const isAtLimit = noteLength >= MAX_NOTE_LENGTH;
@@ -47,7 +48,7 @@ export default function NoteField({ body, onChangeBody, error, caption, onLayout
                     ref={inputRef}
                     aria-label="Your note"
                     accessibilityHint="Finishes the sentence: I’m grateful for"
-                    placeholder="something small is enough"
+                    placeholder="anything, however small…"
                     value={body}
                     onChangeText={onChangeBody}
                     onFocus={() => setIsFocused(true)}

@@ -5,17 +5,18 @@ import { KeyboardEvents } from 'react-native-keyboard-controller';
 import AppText from '../../components/app_text';
 import Moon from '../../components/artwork/moon';
 import Button from '../../components/button';
+import HelplineSheet from '../../components/helpline_sheet';
+import { MODAL_FADE_DURATION_MS } from '../../components/modal_overlay';
 import Screen from '../../components/screen';
 import ScreenHeader from '../../components/screen_header';
 import SharingRulesSheet from '../../components/sharing_rules_sheet';
 import Sky from '../../components/sky';
-import SupportSheet from '../../components/support_sheet';
 import { parseCycleId } from '../../domain/cycle';
 import { getQuestion } from '../../domain/gate_content';
 import { HARD_NIGHT_STARTERS, applyStarter } from '../../domain/hard_night';
-import { getHelpline } from '../../domain/helplines';
 import { getPlaceLabel } from '../../domain/place_label';
-import { useActions, useAppStore } from '../../state/hooks/app_context';
+import { useAppStore } from '../../state/hooks/app_context';
+import { useIsCompact } from '../../theme/layout';
 import { SPACING } from '../../theme/spacing';
 import NoteField from './note_field';
 import { useNoteForm } from './use_note_form';
@@ -34,11 +35,11 @@ function getFieldCaption({ isDraftRestored, visibility }, placeLabel) {
 }
 
 export default function NoteForm({ cycleId, onSubmitted, onExit }) {
-    const { openUrl } = useActions();
     const placeLabel = useAppStore((state) => getPlaceLabel(state.profile.place));
-    const regionCode = useAppStore((state) => state.localeSettings.regionCode);
+    const isCompact = useIsCompact();
     const [isSupportVisible, setIsSupportVisible] = useState(false);
     const scrollRef = useRef(null);
+    const inputRef = useRef(null);
     const fieldTop = useRef(0);
 
     const scrollToField = useCallback(
@@ -60,6 +61,8 @@ export default function NoteForm({ cycleId, onSubmitted, onExit }) {
     function chooseStarter(starter) {
         form.changeBody(applyStarter(form.body, starter));
         setIsSupportVisible(false);
+        // An input behind a modal cannot take the focus.
+        setTimeout(() => inputRef.current?.focus(), MODAL_FADE_DURATION_MS);
     }
 
     return (
@@ -77,9 +80,11 @@ export default function NoteForm({ cycleId, onSubmitted, onExit }) {
                             <Button variant="muted" label="Hard night?" onPress={openSupport} />
                         }
                     >
-                        <AppText variant="overline" color="accent" numberOfLines={1}>
-                            Tonight’s question
-                        </AppText>
+                        {!isCompact && (
+                            <AppText variant="overline" color="accent">
+                                Tonight’s question
+                            </AppText>
+                        )}
                     </ScreenHeader>
                 }
                 footer={
@@ -91,12 +96,17 @@ export default function NoteForm({ cycleId, onSubmitted, onExit }) {
                 }
             >
                 <View style={styles.questionRow}>
-                    <AppText role="heading" variant="heading" style={styles.question}>
+                    <AppText
+                        role="heading"
+                        variant="heading"
+                        style={[styles.question, !isCompact && styles.largeQuestion]}
+                    >
                         {getQuestion(parseCycleId(cycleId).date)}
                     </AppText>
-                    <Moon />
+                    {!isCompact && <Moon />}
                 </View>
                 <NoteField
+                    inputRef={inputRef}
                     body={form.body}
                     onChangeBody={form.changeBody}
                     error={form.error}
@@ -107,12 +117,10 @@ export default function NoteForm({ cycleId, onSubmitted, onExit }) {
                 />
                 <VisibilityPicker value={form.visibility} onChange={form.setVisibility} />
             </Screen>
-            <SupportSheet
+            <HelplineSheet
                 isVisible={isSupportVisible}
-                helpline={getHelpline(regionCode)}
                 starters={HARD_NIGHT_STARTERS}
                 onChooseStarter={chooseStarter}
-                onOpenUrl={openUrl}
                 onClose={() => setIsSupportVisible(false)}
             />
             <SharingRulesSheet
@@ -127,5 +135,6 @@ export default function NoteForm({ cycleId, onSubmitted, onExit }) {
 const styles = StyleSheet.create({
     content: { gap: SPACING.md, paddingTop: 0, paddingBottom: 0 },
     questionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-    question: { flex: 1, fontSize: 24, lineHeight: 30 },
+    question: { flex: 1 },
+    largeQuestion: { fontSize: 24, lineHeight: 30 },
 });
