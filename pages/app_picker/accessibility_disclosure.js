@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/app_text';
 import Button from '../../components/button';
 import FeatureRow from '../../components/feature_row';
+import IconTile from '../../components/icon_tile';
 import Notice from '../../components/notice';
 import Screen from '../../components/screen';
 import { SPACING } from '../../theme/spacing';
@@ -15,17 +16,11 @@ const TITLE = 'Allow accessibility access?';
  * apart from other notices, and take only the button as consent. Back declines.
  */
 export default function AccessibilityDisclosure({ isVisible, onAccept, onDecline }) {
-    const footer = (
-        <>
-            <Button label="I agree" onPress={() => onAccept()} />
-            <Button variant="muted" label="No thanks" onPress={() => onDecline()} />
-        </>
-    );
-
     return (
         <FullScreenModal isVisible={isVisible} label={TITLE} onClose={onDecline}>
-            <Screen footer={footer} contentStyle={styles.content}>
-                <AppText role="heading" variant="title">
+            <Screen contentStyle={styles.content}>
+                <IconTile iconName="human" size={56} />
+                <AppText role="heading" variant="heading">
                     {TITLE}
                 </AppText>
                 <AppText>
@@ -52,6 +47,11 @@ export default function AccessibilityDisclosure({ isVisible, onAccept, onDecline
                     title="Next, in Settings"
                     message="Find Dawnpost under Downloaded apps or Installed apps and turn it on. If it’s already on, turn it off and on again."
                 />
+                {/* The buttons scroll with the text, so that consent follows all of it. */}
+                <View style={styles.buttons}>
+                    <Button label="I agree" onPress={() => onAccept()} />
+                    <Button variant="muted" label="No thanks" onPress={() => onDecline()} />
+                </View>
             </Screen>
         </FullScreenModal>
     );
@@ -59,4 +59,5 @@ export default function AccessibilityDisclosure({ isVisible, onAccept, onDecline
 
 const styles = StyleSheet.create({
     content: { paddingTop: SPACING.xxl },
+    buttons: { marginTop: 'auto', gap: SPACING.sm },
 });

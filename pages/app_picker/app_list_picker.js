@@ -18,7 +18,7 @@ const TITLE = 'Apps to lock';
 
 function getConfirmLabel(appCount) {
     if (appCount === 0) {
-        return 'Choose at least one app';
+        return 'Choose an app';
     }
     return appCount === 1 ? 'Choose 1 app' : `Choose ${appCount} apps`;
 }

@@ -96,7 +96,7 @@ test('a chosen app that is no longer listed can be deselected', async () => {
 test('an empty selection cannot be confirmed', async () => {
     await renderPicker();
 
-    expect(screen.getByRole('button', { name: 'Choose at least one app' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Choose an app' })).toBeDisabled();
 });
 
 test('Cancel closes with null', async () => {

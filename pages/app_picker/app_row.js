@@ -46,7 +46,7 @@ function createStyles({ colors }) {
             alignItems: 'center',
             gap: SPACING.md,
             paddingHorizontal: SPACING.lg,
-            paddingVertical: SPACING.md,
+            paddingVertical: SPACING.sm,
             borderLeftWidth: 1,
             borderRightWidth: 1,
             borderColor: colors.border,
@@ -64,7 +64,7 @@ function createStyles({ colors }) {
         },
         pressed: { backgroundColor: colors.surfaceMuted },
         icon: { width: ICON_SIZE, height: ICON_SIZE },
-        label: { flex: 1 },
+        label: { flex: 1, minWidth: 0 },
         divider: {
             position: 'absolute',
             start: SPACING.lg + ICON_SIZE + SPACING.md,
