@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { AUTHORIZATION_STATUS } from './fake_screen_time';
 import { MORNING_TIME, NIGHT_TIME, START_TIME } from './gate_times';
