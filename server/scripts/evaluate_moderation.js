@@ -5,15 +5,18 @@ import { resolveArgumentPath, runCommand } from './moderation/command_line.js';
 import { readLabelledNotes } from './moderation/labelled_notes.js';
 
 const USAGE = 'Usage: npm run evaluate:moderation -- <file.jsonl>...';
-const MIN_TIMED_NOTE_COUNT = 2000;
+const MIN_TIMED_NOTE_COUNT = 5000;
+const MICROSECONDS_PER_SECOND = 1e6;
 
+// CPU time, unlike elapsed time, does not depend on what else the machine is running.
 function measureNotesPerSecond(rows) {
     const noteCount = Math.max(rows.length, MIN_TIMED_NOTE_COUNT);
-    const startTime = performance.now();
+    const startUsage = process.cpuUsage();
     for (let index = 0; index < noteCount; index += 1) {
         moderateNote(rows[index % rows.length].text);
     }
-    return Math.round((1000 * noteCount) / (performance.now() - startTime));
+    const { user, system } = process.cpuUsage(startUsage);
+    return Math.round((noteCount * MICROSECONDS_PER_SECOND) / (user + system));
 }
 
 function evaluateModeration() {
@@ -23,7 +26,7 @@ function evaluateModeration() {
     }
     const rows = paths.map(resolveArgumentPath).flatMap(readLabelledNotes);
     console.log(formatRateTable(rows.map((row) => ({ ...row, ...moderateNote(row.text) }))));
-    console.log(`\nSpeed: ${measureNotesPerSecond(rows)} notes a second`);
+    console.log(`\nSpeed: ${measureNotesPerSecond(rows)} notes a second of CPU time`);
 }
 
 runCommand(evaluateModeration);

@@ -10,7 +10,7 @@ const USAGE =
     'Usage: npm run train:moderation -- [--threshold <probability>] [--output <file.json>] <file.jsonl>...';
 const FOLD_COUNT = 5;
 const OPTIONS = {
-    threshold: { type: 'string', default: '0.7' },
+    threshold: { type: 'string', default: '0.75' },
     output: { type: 'string', default: MODEL_PATH },
 };
 

@@ -1,15 +1,26 @@
 import { isCommonWord, isKnownWord } from './vocabulary.js';
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+const VOWELS = [...'aeiou'];
 const LETTERS_BY_DIGIT = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', 7: 't', 9: 'g' };
 const STRETCHED_LETTER = /([a-z])\1{2,}/g;
 const NUMBER_WITH_UNIT =
     /^\d+(?:st|nd|rd|th|s|am|pm|ish|k|km|m|mi|cm|mm|ft|kg|g|lbs?|oz|ml|l|h|hrs?|mins?|yrs?|yo|mo|x|c|f|p|mph)?$/;
+const AFFIXES = [/^(?:un|re|non|pre|over|under)/, /(?:s|ness|ish|able|less)$/];
+const MIN_BASE_WORD_LENGTH = 6;
 
 // Shorter words are too often one edit away from a name.
 const CORRECTABLE_WORD = /^[a-z]{6,15}$/;
 // Below this length only a repeated letter is added or dropped, so "steven" is not "seven".
 const MIN_FREELY_EDITED_LENGTH = 8;
+
+/** True for "unhurrying" and "toasties": a known word with a regular prefix or suffix. */
+function isDerivedWord(word) {
+    return AFFIXES.some((affix) => {
+        const baseWord = word.replace(affix, '');
+        return baseWord.length >= MIN_BASE_WORD_LENGTH && isKnownWord(baseWord);
+    });
+}
 
 function listUnstretchedSpellings(word) {
     return [word.replace(STRETCHED_LETTER, '$1$1'), word.replace(STRETCHED_LETTER, '$1')];
@@ -27,6 +38,9 @@ function listSingleEdits(word) {
         if (tail.length > 1 && letters.includes(tail[0])) {
             edits.push(head + tail.slice(1));
         }
+        if (tail.length > 1 && allowsAnyLetter && VOWELS.includes(tail[0])) {
+            edits.push(...VOWELS.map((vowel) => head + vowel + tail.slice(1)));
+        }
         if (tail.length > 2) {
             edits.push(head + tail[1] + tail[0] + tail.slice(2));
         }
@@ -36,7 +50,7 @@ function listSingleEdits(word) {
 
 /** Returns the known spelling of a folded word ("sooo" is "so"), or undefined. */
 export function findKnownSpelling(word) {
-    if (isKnownWord(word) || NUMBER_WITH_UNIT.test(word)) {
+    if (isKnownWord(word) || isDerivedWord(word) || NUMBER_WITH_UNIT.test(word)) {
         return word;
     }
     return listUnstretchedSpellings(word).find(isKnownWord);

@@ -43,6 +43,11 @@ export function isCommonWord(word) {
     return wordLevels.get(word) <= MAX_COMMON_WORD_LEVEL;
 }
 
+/** True for a dictionary word that is not common; false for a word outside the dictionary. */
+export function isUncommonWord(word) {
+    return wordLevels.get(word) > MAX_COMMON_WORD_LEVEL;
+}
+
 /** True for the days, holidays, dishes, brands and places that are expected to be capitalised. */
 export function isKnownProperNoun(word) {
     return properNouns.has(word);

@@ -1,10 +1,14 @@
 import * as linkify from 'linkifyjs';
 
-// Top-level domains that are not English words. A missing space makes the others look like links
-// ("tea.It helped"), so they are never certain.
-const CERTAIN_TLD = '(?:com|org|edu|gov|io|biz|xyz|gg|ly|uk)';
-const SPELLED_DOT = String.raw`(?:[ \-_]|[ ]?[[({] ?)dot(?:[ \-_]| ?[\])}] ?)`;
-const DISGUISED_DOMAIN = String.raw`[a-z0-9](?:(?: ?[.·•] ?|,|dot)${CERTAIN_TLD}|(?:${SPELLED_DOT}|[.·•]| \. )(?:${CERTAIN_TLD}|net|co))(?![a-z-])`;
+const SPELLED_DOT = String.raw`(?:[ \-_]| ?[[({] ?)dot(?:[ \-_]| ?[\])}] ?)`;
+// No top-level domain here is a likely first word of a sentence, as "it" is in "tea.It helped".
+// The more a separator looks like ordinary punctuation, the fewer domains are certain after it.
+const DOMAIN_ENDINGS = [
+    `(?: ?[.·•]| [.] |${SPELLED_DOT})(?:com|org|net|edu|gov|biz|xyz|io|co|gg|ly)`,
+    '(?:[.] |,|dot)com',
+    '(?:,|dot)org',
+];
+const DISGUISED_DOMAIN = `[a-z0-9](?:${DOMAIN_ENDINGS.join('|')})(?![a-z-])`;
 const DISGUISED_AT = String.raw`(?:@|[ \-_[({]at[ \-_\])}])`;
 
 const URL_PREFIX = /\b(?:h[tx]{2}ps?:\/\/|www ?[. ] ?[a-z0-9])/i;
@@ -14,7 +18,7 @@ const MISSING_SPACE = /\.(?:It|So|My|In|At|As|To|No|Now|How|One|Today|Love|Life|
 
 // "@" also abbreviates "at": "@5pm", "dinner @ home".
 const AT_AS_PREPOSITION =
-    /@ ?(?:\d{1,2}(?:[:.]\d\d)?(?:am|pm)?|home|work|school|night|lunch|the|my|our|a)(?![\w@]|\.\w)/gi;
+    /@ ?(?:\d{1,2}(?:[:.]\d\d)?(?:am|pm)?|home|work|school|night|noon|dawn|sunrise|sunset|lunch|dinner|last|least|the|my|our|a)(?![\w@]|\.\w)/gi;
 const HANDLE = /(?<![\p{L}\p{N}])@[\p{L}\p{N}_]{2}|(?<![\w/])\/?u\/\w{3}/u;
 
 function findLinks(text, type) {

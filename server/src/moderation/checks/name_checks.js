@@ -5,7 +5,7 @@ import {
     compilePhrases,
     compileTrailingPhrases,
 } from '../phrase_patterns.js';
-import { isKnownProperNoun } from '../vocabulary.js';
+import { isKnownProperNoun, isUncommonWord } from '../vocabulary.js';
 
 const ALWAYS_NAMES = new Set(readList('names/always'));
 const AMBIGUOUS_NAMES = new Set(readList('names/ambiguous'));
@@ -28,7 +28,9 @@ const INTRODUCTION = compileTrailingPhrases([
 const INDIRECT_OBJECT = compileTrailingPhrases([
     '(giv*|gave|buy*|bought|show*|got|mak*|made|cook*|teach*|taught|read*|sen[dt]*) (my|our) *',
 ]);
-const SENTENCE_END = /(?:^|[^a-z0-9,&'])$/;
+// Emoji and quotation marks count too: writers capitalise the word after them.
+const SENTENCE_END = /(?:^|[^a-z0-9,:;&'])$/;
+const FUNCTION_WORDS = new Set(['and', 'for', 'in', 'my', 'of', 'the', 'to', 'with']);
 
 function isInsidePhrase(pattern, { tokens, canonicalText }, index) {
     const offset = tokens.slice(0, index).reduce((sum, token) => sum + token.word.length + 1, 0);
@@ -37,79 +39,91 @@ function isInsidePhrase(pattern, { tokens, canonicalText }, index) {
     );
 }
 
-/** False for a note in capitals or in title case, where a capital letter means nothing. */
-function usesSentenceCase({ tokens }) {
-    const capitalisedTokens = tokens.filter((token) => token.isCapitalised);
+function isCapitalisedMidSentence(tokens, index) {
+    return tokens[index].isCapitalised && !SENTENCE_END.test(getTextBefore(tokens, index));
+}
+
+/** True for a note in capitals or in title case, where a capital letter means nothing. */
+function capitalisesEveryWord(tokens) {
+    const capitalisedFunctionWords = tokens.filter(
+        ({ word }, index) => FUNCTION_WORDS.has(word) && isCapitalisedMidSentence(tokens, index),
+    );
+    return capitalisedFunctionWords.length > 1;
+}
+
+/** True for a capital that neither the word ("Sunday", "Mum") nor its position explains. */
+function hasNameCapital(tokens, index) {
+    const { word } = tokens[index];
     return (
-        capitalisedTokens.filter(({ word }) => /^(?:and|of|to|in|with|for|my|the)$/.test(word))
-            .length < 2 || capitalisedTokens.length < tokens.length / 3
+        isCapitalisedMidSentence(tokens, index) &&
+        !isKnownProperNoun(word) &&
+        !RELATION.test(word) &&
+        !capitalisesEveryWord(tokens)
     );
 }
 
-function hasNameCapital(note, index) {
-    const token = note.tokens[index];
-    return (
-        token.isCapitalised &&
-        !SENTENCE_END.test(getTextBefore(note.tokens, index)) &&
-        !isKnownProperNoun(token.word) &&
-        !RELATION.test(token.word) &&
-        usesSentenceCase(note)
-    );
+function endsNounPhrase(tokens, index) {
+    return index === tokens.length - 1 || AFTER_NOUN_PHRASE.test(getTextAfter(tokens, index));
 }
 
 /** True for "my friend faith" and "faith, who drove me home". */
-function isTreatedAsPerson({ tokens }, index) {
-    const textAfter = getTextAfter(tokens, index);
+function isTreatedAsPerson(tokens, index) {
     return (
-        AFTER_PERSON.test(textAfter) ||
-        (BEFORE_PERSON.test(getTextBefore(tokens, index)) && endsNounPhrase(textAfter))
+        AFTER_PERSON.test(getTextAfter(tokens, index)) ||
+        (BEFORE_PERSON.test(getTextBefore(tokens, index)) && endsNounPhrase(tokens, index))
     );
-}
-
-function endsNounPhrase(textAfter) {
-    return textAfter === '' || AFTER_NOUN_PHRASE.test(textAfter);
 }
 
 /** True for "because of rose.", where the noun has no determiner and starts no compound. */
-function isBareNoun({ tokens }, index) {
-    return (
-        BEFORE_NOUN_PHRASE.test(getTextBefore(tokens, index)) &&
-        endsNounPhrase(getTextAfter(tokens, index))
-    );
+function isBareNoun(tokens, index) {
+    return BEFORE_NOUN_PHRASE.test(getTextBefore(tokens, index)) && endsNounPhrase(tokens, index);
 }
 
 function isProbableName(note, index) {
-    const { word, isCapitalised, isPlace, isRecognised } = note.tokens[index];
+    const { tokens } = note;
+    const { word, isCapitalised, isPlace, isRecognised } = tokens[index];
     if (isPlace) {
         return false;
     }
+    if (ALWAYS_NAMES.has(word)) {
+        return true;
+    }
     if (!isRecognised) {
-        return isCapitalised || isTreatedAsPerson(note, index);
+        return isCapitalised || isTreatedAsPerson(tokens, index);
     }
     if (AMBIGUOUS_NAMES.has(word) || ABSTRACT_NAMES.has(word)) {
         const looksLikeName =
-            hasNameCapital(note, index) ||
-            isTreatedAsPerson(note, index) ||
-            (AMBIGUOUS_NAMES.has(word) && isBareNoun(note, index));
+            hasNameCapital(tokens, index) ||
+            isTreatedAsPerson(tokens, index) ||
+            (AMBIGUOUS_NAMES.has(word) && isBareNoun(tokens, index));
         return looksLikeName && !isInsidePhrase(NOT_NAMES, note, index);
     }
+    // Any other word can be a nickname, a surname or a pet's name, but needs two signs of it.
     return (
-        ALWAYS_NAMES.has(word) || (hasNameCapital(note, index) && isTreatedAsPerson(note, index))
+        hasNameCapital(tokens, index) &&
+        (isTreatedAsPerson(tokens, index) || (isUncommonWord(word) && isBareNoun(tokens, index)))
     );
 }
 
-function isIntroducedName({ tokens }, index) {
+function isIntroducedName(tokens, index) {
     const { word, isCapitalised, isRecognised } = tokens[index];
-    if (!isCapitalised || (isRecognised && !ALWAYS_NAMES.has(word) && !AMBIGUOUS_NAMES.has(word))) {
+    const isListedName = ALWAYS_NAMES.has(word) || AMBIGUOUS_NAMES.has(word);
+    if (!isCapitalised || (isRecognised && !isListedName)) {
         return false;
     }
     const textBefore = getTextBefore(tokens, index);
-    return INTRODUCTION.test(textBefore) && !INDIRECT_OBJECT.test(textBefore);
+    // "my Mum Will visit" is not certain enough to reject.
+    const isAmbiguousCapital = isListedName && tokens[index - 1]?.isCapitalised;
+    return (
+        INTRODUCTION.test(textBefore) && !INDIRECT_OBJECT.test(textBefore) && !isAmbiguousCapital
+    );
 }
 
 /** Finds a capitalised name after a relation or a title: "my friend Sarah", "Mrs Okafor". */
-export function hasIntroducedName(note) {
-    return note.tokens.some((_, index) => isIntroducedName(note, index)) && usesSentenceCase(note);
+export function hasIntroducedName({ tokens }) {
+    return (
+        tokens.some((_, index) => isIntroducedName(tokens, index)) && !capitalisesEveryWord(tokens)
+    );
 }
 
 export function hasProbableName(note) {

@@ -1,4 +1,4 @@
-// "h a t e" and "h.a.t.e". Three letters are too few: "a t-shirt I", "5 a.m. I".
+// Four single letters ("h.a.t.e"), or three that cannot be a run of words ("5 a.m. I") or kisses.
 const SPACED_LETTERS =
     /(?<![^ ])[a-z](?: (?:[^a-z0-9 ] )?[a-wyz](?![^ ])){3}|(?<![^ ])[b-hj-z] (?:[.] )?[a-z] (?:[.] )?[b-hj-wyz](?![^ ])/;
 const SYMBOL_INSIDE_WORD = /\p{L}[*$£€#%^|\\]+\p{L}|\p{L}[*$]{2}|\p{Ll}!\p{Ll}/u;
