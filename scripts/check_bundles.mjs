@@ -56,7 +56,7 @@ async function findBundleProblems(platform, bundlePath) {
 
 const outputDirectory = await mkdtemp(path.join(tmpdir(), 'dawnpost-bundles-'));
 try {
-    await runExpoExport(
+    runExpoExport(
         [
             ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
             ...(hasHermesCompiler ? [] : ['--no-bytecode']),

@@ -36,11 +36,11 @@ async function startTestServer({ corsOrigins = [] } = {}) {
         baseUrl: server.baseUrl,
         ...createSeedClient({ baseUrl: server.baseUrl, adminToken }),
 
-        async queryRows(sql) {
+        async queryRows(sql, values) {
             const client = new Client({ connectionString: databaseUrl });
             await client.connect();
             try {
-                return (await client.query(sql)).rows;
+                return (await client.query(sql, values)).rows;
             } finally {
                 await client.end();
             }

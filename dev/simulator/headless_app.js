@@ -11,6 +11,13 @@ export async function readNextGateTime(services) {
     return getLockTime(gate.schedule, findUpcomingCycle(gate.schedule, services.clock.getNow()));
 }
 
+/** Every note in the phone's storage, newest first. */
+export async function readStoredNotes(services) {
+    const storage = createAppStorage(services);
+    const months = await storage.listMonths();
+    return (await Promise.all(months.map((month) => storage.readMonth(month)))).flat();
+}
+
 /** Runs the setup screens' actions without the screens, for an app that is not running. */
 export async function completeSetup(services, place = DEFAULT_PLACE) {
     const { actions } = createAppController(services);

@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { PAUSE_DURATION_SECONDS } from '../../state/hooks/use_reading_pause';
 import { saveSampleHistory } from '../sample_data/sample_history';
 import { loadDevServices } from './dev_services';
-import { completeSetup, readNextGateTime } from './headless_app';
+import { completeSetup, readNextGateTime, readStoredNotes } from './headless_app';
 import { loadPersistentStore } from './persistent_store';
 
 const DEFAULT_PLATFORM = Platform.OS === 'android' ? 'android' : 'ios';
@@ -117,6 +117,7 @@ export function createSimulator({ apiUrl }) {
         jumpToNextGate: async () => jumpToTime(await readNextGateTime(store.getState().services)),
         loadSampleHistory: (dayCount) =>
             changeWhileClosed(({ services }) => saveSampleHistory(services, dayCount)),
+        readStoredNotes: () => readStoredNotes(store.getState().services),
         skipPause: () => store.getState().fakes.clock.advanceTime(PAUSE_DURATION_SECONDS * 1000),
     };
 }

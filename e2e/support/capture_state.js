@@ -9,6 +9,14 @@ import { waitUntilSettled } from './wait_until_settled';
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const RELAYOUT_TIMEOUT_MS = 500;
 
+/** Writes screenshots/<fileName> without the dev panel's handle. */
+export async function saveScreenshot(page, fileName) {
+    await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, fileName),
+        style: `${DEV_HANDLE_SELECTOR} { visibility: hidden; }`,
+    });
+}
+
 async function applyVariant(page, { colorScheme, viewport }) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
@@ -34,10 +42,7 @@ export async function captureState({ page }, name, { includeSmallPhone = false }
     for (const variant of variants) {
         const fileName = `${name}.${variant.suffix}.png`;
         await applyVariant(page, variant);
-        await page.screenshot({
-            path: path.join(OUTPUT_DIRECTORY, fileName),
-            style: `${DEV_HANDLE_SELECTOR} { visibility: hidden; }`,
-        });
+        await saveScreenshot(page, fileName);
         expect.soft(await findSeriousViolations(page), `axe violations in ${fileName}`).toEqual([]);
     }
     await page.setViewportSize(viewport);

@@ -6,6 +6,9 @@ export const SMALL_VIEWPORT = { width: 320, height: 568 };
 // A Friday. It is in the past because the server counts no reaction in a week that has not begun.
 const DEFAULT_TIME = '2026-01-09T06:00:00Z';
 
+// Reanimated logs this in development whenever the phone has Reduce Motion on.
+const REDUCED_MOTION_NOTICE = /^\[Reanimated\] Reduced motion setting is enabled/;
+
 /** Opens the dev entry in a browser context and returns the controls of that simulated phone. */
 export async function createPhone({
     context,
@@ -31,7 +34,11 @@ export async function createPhone({
     const devToolsSession = await context.newCDPSession(page);
 
     function checkConsoleText(text) {
-        if (!allowedConsolePatterns.some((pattern) => pattern.test(text))) {
+        if (
+            ![REDUCED_MOTION_NOTICE, ...allowedConsolePatterns].some((pattern) =>
+                pattern.test(text),
+            )
+        ) {
             onConsoleProblem(text);
         }
     }
@@ -62,7 +69,9 @@ export async function createPhone({
         setConnected: (isConnected) => phone.callFake('network', 'setConnected', isConnected),
         setTimeZone: (timezoneId) =>
             devToolsSession.send('Emulation.setTimezoneOverride', { timezoneId }),
+        readStoredNotes: () => runCommand('readStoredNotes'),
         allowConsoleMessage: (pattern) => allowedConsolePatterns.push(pattern),
+        forbidConsoleMessages: () => allowedConsolePatterns.splice(0),
 
         /** Reloads the page, which discards everything that the app has not stored. */
         async restartApp() {

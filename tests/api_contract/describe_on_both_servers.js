@@ -47,6 +47,8 @@ function createTestContext(api) {
  * Each test starts with an empty server.
  */
 export function describeOnBothServers(defineTests) {
+    beforeAll(() => jest.useRealTimers());
+
     describe('fake server', () => {
         defineTests(() => {
             const { fetch } = createFakeServer({ clock });
