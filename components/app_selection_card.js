@@ -11,7 +11,6 @@ import AppText from './app_text';
 import AppTileGrid from './app_tile_grid';
 import Button from './button';
 import Card from './card';
-import IconTile from './icon_tile';
 import Notice from './notice';
 import { useAnnouncement } from './screen_reader';
 
@@ -42,11 +41,7 @@ export default function AppSelectionCard({ flow }) {
         <>
             {pickerNotice && <Notice {...pickerNotice} />}
             <Card style={styles.card}>
-                {problem ? (
-                    <IconTile iconName={problem.iconName} tone="warning" size={64} />
-                ) : (
-                    <AppTileGrid hasPadlocks={flow.isComplete} />
-                )}
+                <AppTileGrid hasPadlocks={flow.isComplete} warningIconName={problem?.iconName} />
                 <View accessible style={styles.texts}>
                     <AppText variant="heading" align="center">
                         {title}

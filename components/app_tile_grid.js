@@ -15,9 +15,10 @@ const ICON_NAMES = [
 ];
 const COLUMN_COUNT = 3;
 const BADGE_SIZE = 28;
+const WARNING_SIZE = 100;
 
 /** A picture of apps. It cannot show the chosen ones, because iOS hides their names and icons. */
-export default function AppTileGrid({ hasPadlocks }) {
+export default function AppTileGrid({ hasPadlocks, warningIconName }) {
     const { noteTints } = useAppTheme().colors;
     const styles = useThemedStyles(createStyles);
     const iconNames = useIsShortScreen() ? ICON_NAMES.slice(0, COLUMN_COUNT) : ICON_NAMES;
@@ -25,7 +26,7 @@ export default function AppTileGrid({ hasPadlocks }) {
     return (
         <View aria-hidden style={styles.grid}>
             {iconNames.map((iconName, index) => (
-                <View key={iconName} style={styles.cell}>
+                <View key={iconName} style={[styles.cell, warningIconName && styles.dimmed]}>
                     <View
                         style={[
                             styles.tile,
@@ -45,6 +46,13 @@ export default function AppTileGrid({ hasPadlocks }) {
                     </View>
                 </View>
             ))}
+            {warningIconName && (
+                <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+                    <View style={styles.warning}>
+                        <Icon name={warningIconName} size={44} color="warning" />
+                    </View>
+                </View>
+            )}
         </View>
     );
 }
@@ -64,6 +72,18 @@ function createStyles({ colors }) {
             alignItems: 'center',
             justifyContent: 'center',
             borderRadius: RADII.panel - SPACING.xs,
+        },
+        dimmed: { opacity: 0.35 },
+        overlay: { alignItems: 'center', justifyContent: 'center' },
+        warning: {
+            width: WARNING_SIZE,
+            height: WARNING_SIZE,
+            alignItems: 'center',
+            justifyContent: 'center',
+            borderWidth: 6,
+            borderColor: colors.surface,
+            borderRadius: RADII.round,
+            backgroundColor: colors.warningTint,
         },
         badge: {
             position: 'absolute',

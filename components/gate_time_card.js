@@ -7,11 +7,12 @@ import SkyCard from './sky_card';
 import Touchable from './touchable';
 import { useIsShortScreen } from './use_is_short_screen';
 
-// The time is already three times the body size, and "10:30 PM" has to fit a 320-point screen.
-const MAX_TIME_FONT_SCALE = 1.2;
+// "PM" is set smaller than the digits, so that "10:30 PM" stays clear of the moon.
+const TRAILING_DAY_PERIOD_PATTERN = /\s(\D+)$/;
 
 export default function GateTimeCard({ phase, title, timeText, description, onPress }) {
     const isShortScreen = useIsShortScreen();
+    const [clockText, dayPeriod] = timeText.split(TRAILING_DAY_PERIOD_PATTERN);
 
     return (
         <Touchable
@@ -22,12 +23,9 @@ export default function GateTimeCard({ phase, title, timeText, description, onPr
             <SkyCard phase={phase} style={[styles.card, isShortScreen && styles.shortCard]}>
                 <AppText variant="overline">{title}</AppText>
                 <View style={styles.timeRow}>
-                    <AppText
-                        variant={isShortScreen ? 'title' : 'display'}
-                        maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
-                        style={styles.time}
-                    >
-                        {timeText}
+                    <AppText variant={isShortScreen ? 'title' : 'display'} style={styles.time}>
+                        {clockText}
+                        {dayPeriod && <AppText variant="heading"> {dayPeriod}</AppText>}
                     </AppText>
                     <Icon name="chevron-down" />
                 </View>

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         marginHorizontal: -SCREEN_MARGIN,
+        marginBottom: SPACING.xs,
         paddingHorizontal: SCREEN_MARGIN,
         paddingVertical: SPACING.lg,
         borderBottomLeftRadius: RADII.panel,

@@ -6,11 +6,22 @@ import PlaceResults from './place_results';
 import RadioList from './radio_list';
 import SearchField from './search_field';
 
-function listModeOptions({ city, country }) {
+function listModeOptions({ place: { city, country }, isSearchDisabled }) {
+    const searchHint = isSearchDisabled ? null : 'Search first';
     const cityLabel = city && getPlaceLabel({ mode: 'city', city, country });
     return [
-        { value: 'city', label: 'City, Country', detail: cityLabel, isDisabled: !city },
-        { value: 'country', label: 'Country only', detail: country, isDisabled: !country },
+        {
+            value: 'city',
+            label: 'City, Country',
+            detail: cityLabel ?? searchHint,
+            isDisabled: !city,
+        },
+        {
+            value: 'country',
+            label: 'Country only',
+            detail: country ?? searchHint,
+            isDisabled: !country,
+        },
         { value: 'none', label: 'No place' },
     ];
 }
@@ -37,7 +48,6 @@ export default function PlaceEditor({ draft }) {
                 placeholder="Your city or country"
                 value={draft.fieldText}
                 isDisabled={draft.isSearchDisabled}
-                selectTextOnFocus
                 onChangeText={draft.setQuery}
                 onSubmitEditing={chooseOnlyResult}
             />
@@ -47,7 +57,7 @@ export default function PlaceEditor({ draft }) {
                 <>
                     <RadioList
                         label="Sign notes with"
-                        options={listModeOptions(place)}
+                        options={listModeOptions(draft)}
                         value={place.mode}
                         onChange={draft.chooseMode}
                     />

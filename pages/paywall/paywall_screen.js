@@ -31,7 +31,7 @@ export default function PaywallScreen() {
                     </>
                 }
             >
-                <ScreenIntro title="Two quiet minutes a day" />
+                <ScreenIntro title="Two quiet minutes a&nbsp;day" />
                 {/* On a short screen the benefits come last, so that the price needs no scrolling. */}
                 {!isShortScreen && <BenefitList />}
                 <PurchasePanel onSubscribed={openHome} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/app_text';
 import Envelope from '../../components/envelope';
 import SkyCard from '../../components/sky_card';
+import { REMINDER_TEXTS } from '../../domain/reminders';
 import { useDateFormatters } from '../../state/hooks/use_date_formatters';
 import { PAPER_COLORS, SHADOWS, SKY_COLORS } from '../../theme/palettes';
 import { RADII, SPACING } from '../../theme/spacing';
@@ -23,8 +24,8 @@ export default function ReminderPreview({ morningTime }) {
                     <AppText variant="caption" color="textMuted">
                         Dawnpost · {formatTimeOfDay(morningTime)}
                     </AppText>
-                    <AppText variant="label">Good morning</AppText>
-                    <AppText variant="caption">There’s a sealed note waiting for you.</AppText>
+                    <AppText variant="label">{REMINDER_TEXTS.morning.title}</AppText>
+                    <AppText variant="caption">{REMINDER_TEXTS.morning.body}</AppText>
                 </View>
             </View>
         </SkyCard>

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import BottomSheet from '../../components/bottom_sheet';
 import Button from '../../components/button';
+import { usePendingAction } from '../../components/use_pending_action';
 import { useActions } from '../../state/hooks/app_context';
 import { SPACING } from '../../theme/spacing';
 import ReminderPreview from './reminder_preview';
@@ -10,17 +10,14 @@ import ReminderPreview from './reminder_preview';
 /** Explains reminders before the system asks. `onAnswered` runs whatever the answer is. */
 export default function ReminderSheet({ isVisible, morningTime, onAnswered, onClose }) {
     const { setRemindersEnabled, showToast } = useActions();
-    const [isRequesting, setIsRequesting] = useState(false);
 
-    async function acceptReminders() {
-        setIsRequesting(true);
+    const [isRequesting, acceptReminders] = usePendingAction(async () => {
         const permission = await setRemindersEnabled(true);
-        setIsRequesting(false);
         if (permission !== 'granted') {
             showToast('info', 'Reminders are off. Your gates still work.');
         }
         onAnswered();
-    }
+    });
 
     function declineReminders() {
         setRemindersEnabled(false);

@@ -11,27 +11,32 @@ export default function SetupAppsScreen({ navigation }) {
     const flow = useAppSelectionFlow();
 
     return (
-        <SetupStep
-            step="apps"
-            title="Which apps pull you in?"
-            description="They stay locked until you pass the gate. Your choice never leaves this phone."
-            footer={
-                flow.isComplete ? (
-                    <Button label="Continue" onPress={() => navigation.navigate('SetupTimes')} />
-                ) : (
-                    <AppSelectionButton flow={flow} />
-                )
-            }
-        >
-            <AppSelectionCard flow={flow} />
-            {!getPermissionProblem(flow) && (
-                <FeatureRow
-                    iconName="phone-outline"
-                    title="Calls always work"
-                    description="There’s no emergency unlock, so leave out maps, banking and health apps."
-                />
-            )}
+        <>
+            <SetupStep
+                step="apps"
+                title="Which apps pull you in?"
+                description="They stay locked until you pass the gate. Your choice never leaves this phone."
+                footer={
+                    flow.isComplete ? (
+                        <Button
+                            label="Continue"
+                            onPress={() => navigation.navigate('SetupTimes')}
+                        />
+                    ) : (
+                        <AppSelectionButton flow={flow} />
+                    )
+                }
+            >
+                <AppSelectionCard flow={flow} />
+                {!getPermissionProblem(flow) && (
+                    <FeatureRow
+                        iconName="phone-outline"
+                        title="Calls always work"
+                        description="There’s no emergency unlock, so leave out maps, banking and health apps."
+                    />
+                )}
+            </SetupStep>
             <AccessibilityDisclosure {...flow.disclosureProps} />
-        </SetupStep>
+        </>
     );
 }

@@ -1,8 +1,7 @@
-import { useState } from 'react';
-
 import Button from '../../components/button';
 import Notice from '../../components/notice';
 import PlaceEditor from '../../components/place_editor';
+import { usePendingAction } from '../../components/use_pending_action';
 import { usePlaceDraft } from '../../components/use_place_draft';
 import { resetStack } from '../../navigation/route_stacks';
 import { useActions, useAppStore } from '../../state/hooks/app_context';
@@ -15,14 +14,12 @@ export default function SetupPlaceScreen({ navigation }) {
     const isConnected = useAppStore((state) => state.isConnected);
     const isSubscribed = useAppStore(selectSubscriptionStatus) === 'active';
     const draft = usePlaceDraft(savedPlace, { isSearchDisabled: !isConnected });
-    const [isSaving, setIsSaving] = useState(false);
 
-    async function finishSetup() {
-        setIsSaving(true);
+    const [isSaving, finishSetup] = usePendingAction(async () => {
         await completeSetup(draft.place);
         const paywallRoutes = isSubscribed ? [] : [{ name: 'Paywall' }];
         resetStack(navigation, [{ name: 'Home' }, ...paywallRoutes]);
-    }
+    });
 
     return (
         <SetupStep

@@ -35,20 +35,24 @@ export default function SetupTimesScreen({ navigation }) {
     }
 
     return (
-        <SetupStep
-            step="times"
-            title="When should they lock?"
-            description="Pick the moments you usually reach for your phone."
-            footer={<Button label="Continue" isDisabled={!areTimesValid} onPress={submitTimes} />}
-        >
-            <GateTimesEditor times={times} onChange={setTimes} />
-            {areTimesValid && <FirstGateCaption times={times} />}
+        <>
+            <SetupStep
+                step="times"
+                title="When should they lock?"
+                description="Pick the two moments when you usually reach for your phone."
+                footer={
+                    <Button label="Continue" isDisabled={!areTimesValid} onPress={submitTimes} />
+                }
+            >
+                <GateTimesEditor times={times} onChange={setTimes} />
+                {areTimesValid && <FirstGateCaption times={times} />}
+            </SetupStep>
             <ReminderSheet
                 isVisible={isSheetVisible}
                 morningTime={times.morningTime}
                 onAnswered={openNextStep}
                 onClose={() => setIsSheetVisible(false)}
             />
-        </SetupStep>
+        </>
     );
 }

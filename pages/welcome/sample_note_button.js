@@ -13,8 +13,10 @@ export default function SampleNoteButton({ onPress }) {
     const isShortScreen = useIsShortScreen();
 
     return (
-        <Touchable onPress={onPress} style={[styles.button, isShortScreen && styles.shortButton]}>
-            <Envelope width={isShortScreen ? 124 : 228} />
+        <Touchable onPress={onPress} style={styles.button}>
+            <View style={styles.envelope}>
+                <Envelope width={isShortScreen ? 124 : 228} />
+            </View>
             <View style={styles.pill}>
                 <Icon name="email-open-outline" size={18} color="accent" />
                 <AppText variant="label" style={styles.label}>
@@ -26,8 +28,8 @@ export default function SampleNoteButton({ onPress }) {
 }
 
 const styles = StyleSheet.create({
-    button: { maxWidth: '100%', alignItems: 'center', gap: SPACING.xxl },
-    shortButton: { gap: SPACING.md },
+    button: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', gap: SPACING.md },
+    envelope: { flexGrow: 1, justifyContent: 'center' },
     pill: {
         maxWidth: '100%',
         flexDirection: 'row',

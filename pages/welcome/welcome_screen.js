@@ -39,5 +39,5 @@ export default function WelcomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    button: { marginTop: SPACING.sm },
+    button: { marginTop: SPACING.xs },
 });
