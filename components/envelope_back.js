@@ -19,7 +19,7 @@ export default function EnvelopeBack({ flapAngle, style }) {
     return (
         <Animated.View aria-hidden style={[styles.back, style]}>
             <EnvelopeLayer>
-                <Path d="M22 0H296L312 17V190H6V17Z" fill={ENVELOPE_COLORS.lining} />
+                <Path d="M22 0H296L313 17L159 124L5 17Z" fill={ENVELOPE_COLORS.lining} />
             </EnvelopeLayer>
             <Animated.View style={[StyleSheet.absoluteFill, styles.hinge, flapStyle]}>
                 <EnvelopeLayer>

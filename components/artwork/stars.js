@@ -9,8 +9,8 @@ const STAR_OPACITIES = [0.18, 0.28, 0.38, 0.48];
 /** Quadratic residues scatter the stars without a visible grid, identically on every render. */
 function getStarPosition(index) {
     return {
-        cx: `${((index * index * 37 + index * 53 + 29) % 97) + 2}%`,
-        cy: `${((index * index * 11 + index * 31 + 7) % 71) + 2}%`,
+        cx: `${((index * index * 37 + index * 53 + 36) % 97) + 2}%`,
+        cy: `${((index * index * 11 + index * 31 + 25) % 71) + 2}%`,
     };
 }
 

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import FadeInView from '../../components/fade_in_view';
 import FlagSheet from '../../components/flag_sheet';
 import IconButton from '../../components/icon_button';
 import ReactionPicker from '../../components/reaction_picker';
@@ -18,6 +19,7 @@ import EnvelopeStage from './envelope_stage';
 import FooterCaption from './footer_caption';
 import LoadingLetter from './loading_letter';
 import OpenedLetter from './opened_letter';
+import { OPENING_DURATION_MS } from './opening_timeline';
 import { usePauseAnnouncements } from './use_pause_announcements';
 import { usePauseProgress } from './use_pause_progress';
 
@@ -84,12 +86,14 @@ export default function MorningGateScreen({ route }) {
         />
     );
     const footer = isOpen ? (
-        <ContinueButton
-            remainingSeconds={remainingSeconds}
-            pauseProgress={pauseProgress}
-            isLoading={isPassing}
-            onPress={passGate}
-        />
+        <FadeInView durationMs={OPENING_DURATION_MS}>
+            <ContinueButton
+                remainingSeconds={remainingSeconds}
+                pauseProgress={pauseProgress}
+                isLoading={isPassing}
+                onPress={passGate}
+            />
+        </FadeInView>
     ) : (
         <FooterCaption iconName="lock-outline" text={formatLockCaption(selection)} />
     );

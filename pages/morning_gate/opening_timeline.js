@@ -5,8 +5,8 @@ export const REDUCED_OPENING_DURATION_MS = 600;
 export const OPENING_STEPS = {
     splitSeal: [0, 0.24],
     straighten: [0, 0.3],
+    fadeGreeting: [0.08, 0.44],
     foldFlap: [0.12, 0.42],
-    fadeGreeting: [0.2, 0.66],
     raiseLetter: [0.38, 0.66],
     settleLetter: [0.64, 1],
     fadeEnvelope: [0.7, 0.94],

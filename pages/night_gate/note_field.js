@@ -12,7 +12,8 @@ import { useFontScale } from '../../theme/layout';
 import { RADII, SPACING } from '../../theme/spacing';
 import { TYPOGRAPHY } from '../../theme/typography';
 
-const MIN_INPUT_HEIGHT = 3 * TYPOGRAPHY.letterSmall.lineHeight;
+const MIN_INPUT_HEIGHT = 2 * TYPOGRAPHY.letterSmall.lineHeight;
+const MIN_MESSAGE_WIDTH = 100;
 // Fits the longest note on a 390-point screen.
 const MAX_FIELD_HEIGHT = 304;
 
@@ -43,7 +44,7 @@ export default function NoteField({ body, onChangeBody, error, caption, inputRef
             ]}
         >
             <NoteText text={NOTE_PREFIX} variant="letterSmall" prefixColor="accent" />
-            <View style={styles.inputArea}>
+            <View style={[styles.inputArea, { minHeight: MIN_INPUT_HEIGHT * fontScale }]}>
                 <AppTextInput
                     ref={inputRef}
                     aria-label="Your note"
@@ -71,7 +72,7 @@ export default function NoteField({ body, onChangeBody, error, caption, inputRef
                     role={error ? 'alert' : undefined}
                     variant="caption"
                     color={error ? 'danger' : 'textMuted'}
-                    style={styles.message}
+                    style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
                 >
                     {error ?? caption.text}
                 </AppText>
@@ -100,14 +101,16 @@ function createStyles({ colors }) {
         },
         focused: { borderColor: colors.accent },
         invalid: { borderColor: colors.danger },
-        inputArea: { flexGrow: 1, minHeight: MIN_INPUT_HEIGHT },
+        inputArea: { flexGrow: 1 },
         footer: {
             flexDirection: 'row',
+            flexWrap: 'wrap',
+            justifyContent: 'flex-end',
             alignItems: 'center',
             gap: SPACING.xs,
             marginTop: SPACING.sm,
         },
-        message: { flex: 1 },
+        message: { flexGrow: 1 },
         counter: { fontVariant: ['tabular-nums'] },
     });
 }
