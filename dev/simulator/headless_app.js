@@ -1,14 +1,16 @@
-import { INITIAL_GATE } from '../../domain/gate_cycle';
+import { INITIAL_GATE, advanceGate } from '../../domain/gate_cycle';
 import { findUpcomingCycle, getLockTime } from '../../domain/gate_schedule';
 import { createAppController } from '../../state/app_controller';
 import { createAppStorage } from '../../storage/app_storage';
 
 const DEFAULT_PLACE = { mode: 'city', city: 'Leeds', country: 'United Kingdom' };
 
-/** The next time in the stored schedule, whether or not a lock is scheduled for it. */
+/** The time of the next lock or, when none is scheduled, the next time in the schedule. */
 export async function readNextGateTime(services) {
     const { gate = INITIAL_GATE } = await createAppStorage(services).readPlainDocuments();
-    return getLockTime(gate.schedule, findUpcomingCycle(gate.schedule, services.clock.getNow()));
+    const now = services.clock.getNow();
+    const { nextCycle, schedule } = advanceGate(gate, { now, shieldId: null });
+    return getLockTime(schedule, nextCycle ?? findUpcomingCycle(schedule, now));
 }
 
 /** Every note in the phone's storage, newest first. */
