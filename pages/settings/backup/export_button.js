@@ -3,7 +3,7 @@ import { usePendingAction } from '../../../components/use_pending_action';
 import { useActions } from '../../../state/hooks/app_context';
 
 /** It announces no success, because the share sheet does not report whether the file was saved. */
-export default function ExportButton({ isDisabled }) {
+export default function ExportButton() {
     const { exportNotes, showToast } = useActions();
     const [isExporting, startExport] = usePendingAction(async () => {
         const result = await exportNotes();
@@ -17,7 +17,6 @@ export default function ExportButton({ isDisabled }) {
             iconName="tray-arrow-up"
             label="Export"
             isLoading={isExporting}
-            isDisabled={isDisabled}
             onPress={startExport}
         />
     );

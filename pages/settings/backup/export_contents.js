@@ -1,39 +1,27 @@
+import { StyleSheet } from 'react-native';
+
 import AppText from '../../../components/app_text';
-import EmptyState from '../../../components/empty_state';
 import ListSection from '../../../components/list_section';
-import Notice from '../../../components/notice';
+import SkyCard from '../../../components/sky_card';
 import { formatCount } from '../../../domain/formatters';
+import { useAppTheme } from '../../../theme/app_theme';
+import { SPACING } from '../../../theme/spacing';
 import NoteCountRow from './note_count_row';
+import PrivateNotesNotice from './private_notes_notice';
 
 export default function ExportContents({ readCount, sharedCount, privateCount }) {
-    const privateNotice = (
-        <Notice
-            iconName="lock-outline"
-            title={`${privateCount === 0 ? 'Private notes are' : formatCount(privateCount, 'private note is', 'private notes are')} left out`}
-            message="What you keep private never leaves this phone."
-        />
-    );
+    const { isDark } = useAppTheme();
 
-    if (readCount + sharedCount === 0) {
-        return (
-            <>
-                <EmptyState
-                    title="Nothing to export yet"
-                    message="Once you’ve read or shared a note, you can save a copy here."
-                />
-                {privateCount > 0 && privateNotice}
-            </>
-        );
-    }
     return (
         <>
-            <AppText color="textMuted">
-                Save a copy of your history, to keep or to import on another phone.
-            </AppText>
-            {privateNotice}
+            <SkyCard phase={isDark ? 'night' : 'day'} style={styles.banner}>
+                <AppText variant="heading">{formatCount(readCount + sharedCount, 'note')}</AppText>
+                <AppText variant="detail">In one file, to keep</AppText>
+            </SkyCard>
+            <PrivateNotesNotice privateCount={privateCount} />
             <ListSection
                 title="In the file"
-                footnote="It isn’t encrypted, so keep it somewhere safe."
+                footnote="You can import it on another phone. It isn’t encrypted, so keep it somewhere safe."
             >
                 <NoteCountRow kind="read" count={readCount} />
                 <NoteCountRow kind="shared" count={sharedCount} />
@@ -41,3 +29,7 @@ export default function ExportContents({ readCount, sharedCount, privateCount })
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    banner: { minHeight: 132, gap: SPACING.xs, paddingBottom: SPACING.xxxl + SPACING.md },
+});

@@ -11,14 +11,14 @@ import { selectIsHistoryLocked } from '../../../state/selectors';
 import { useAppTheme } from '../../../theme/app_theme';
 import ExportButton from './export_button';
 import ExportContents from './export_contents';
-
-const LOADING = { result: 'loading' };
+import PrivateNotesNotice from './private_notes_notice';
 
 export default function ExportScreen({ navigation }) {
     const { colors } = useAppTheme();
     const { prepareExport } = useActions();
     const isHistoryLocked = useAppStore(selectIsHistoryLocked);
-    const [{ result, ...counts }, setPreparation] = useState(LOADING);
+    const [preparation, setPreparation] = useState({ result: 'loading' });
+    const { result, readCount, sharedCount, privateCount } = preparation;
     const header = <ScreenHeader title="Export my notes" onBack={navigation.goBack} />;
 
     const loadCounts = useCallback(() => prepareExport().then(setPreparation), [prepareExport]);
@@ -29,42 +29,46 @@ export default function ExportScreen({ navigation }) {
         }
     }, [isHistoryLocked, loadCounts]);
 
-    if (isHistoryLocked) {
-        return (
-            <Screen header={header} contentStyle={styles.centred}>
-                <LockedHistory />
-            </Screen>
-        );
-    }
-    if (result === 'failed') {
-        return (
-            <Screen
-                header={header}
-                footer={<Button label="Try again" onPress={loadCounts} />}
-                contentStyle={styles.centred}
-            >
+    function renderUnavailableState() {
+        if (isHistoryLocked) {
+            return <LockedHistory />;
+        }
+        if (result === 'failed') {
+            return (
                 <EmptyState
                     iconName="alert-circle-outline"
                     tone="danger"
                     title="Couldn’t read your notes"
                     message="Nothing has been changed. If it happens again, restart your phone."
+                >
+                    <Button label="Try again" onPress={loadCounts} />
+                </EmptyState>
+            );
+        }
+        if (result !== 'success') {
+            return <ActivityIndicator aria-label="Counting your notes" color={colors.accent} />;
+        }
+        return (
+            <>
+                <EmptyState
+                    title="Nothing to export yet"
+                    message="Once you’ve read or shared a note, you can save a copy here."
                 />
-            </Screen>
+                {privateCount > 0 && <PrivateNotesNotice privateCount={privateCount} />}
+            </>
         );
     }
-    if (result !== 'success') {
+
+    if (isHistoryLocked || result !== 'success' || readCount + sharedCount === 0) {
         return (
             <Screen header={header} contentStyle={styles.centred}>
-                <ActivityIndicator aria-label="Counting your notes" color={colors.accent} />
+                {renderUnavailableState()}
             </Screen>
         );
     }
     return (
-        <Screen
-            header={header}
-            footer={<ExportButton isDisabled={counts.readCount + counts.sharedCount === 0} />}
-        >
-            <ExportContents {...counts} />
+        <Screen header={header} footer={<ExportButton />}>
+            <ExportContents {...preparation} />
         </Screen>
     );
 }

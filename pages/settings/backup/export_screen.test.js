@@ -31,12 +31,13 @@ test('"Export" shares a file with the read and shared notes', async () => {
     expect(JSON.parse(phone.files.getSharedFile().text).notes).toHaveLength(5);
 });
 
-test('"Export" is disabled without a read or shared note', async () => {
+test('a history without a read or shared note offers no export', async () => {
     await renderSettings();
 
     await pressButton('Export my notes');
 
-    expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
+    expect(screen.getByText('Nothing to export yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
 });
 
 test('a failure to share the file is reported', async () => {

@@ -9,8 +9,7 @@ export default function ImportGuide() {
     return (
         <>
             <AppText color="textMuted">
-                Bring back the notes from a Dawnpost export. Its file name starts with
-                “dawnpost-notes”.
+                Bring back your history from a file that you exported from Dawnpost.
             </AppText>
             <Card style={styles.card}>
                 <FeatureRow

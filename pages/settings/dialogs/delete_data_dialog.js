@@ -5,6 +5,7 @@ import ConfirmDialog from '../../../components/confirm_dialog';
 import Notice from '../../../components/notice';
 import { usePendingAction } from '../../../components/use_pending_action';
 import { useActions, useAppStore } from '../../../state/hooks/app_context';
+import { useIsCompact } from '../../../theme/layout';
 
 const ERROR_MESSAGE_BY_RESULT = {
     locked: 'Your apps have just locked, so nothing was deleted. Pass your gate, then try again.',
@@ -15,6 +16,7 @@ const ERROR_MESSAGE_BY_RESULT = {
 export default function DeleteDataDialog({ isVisible, onClose }) {
     const { deleteAllData, showToast } = useActions();
     const isConnected = useAppStore((state) => state.isConnected);
+    const isCompact = useIsCompact();
     const [errorMessage, setErrorMessage] = useState(null);
 
     function closeDialog() {
@@ -36,7 +38,7 @@ export default function DeleteDataDialog({ isVisible, onClose }) {
     return (
         <ConfirmDialog
             isVisible={isVisible}
-            iconName="trash-can-outline"
+            iconName={isCompact ? null : 'trash-can-outline'}
             title="Delete all your data?"
             message="This erases every note and setting on this phone, and your shared notes, reactions, flags and blocks on our server. It can’t be undone."
             confirmLabel="Delete everything"
@@ -53,7 +55,7 @@ export default function DeleteDataDialog({ isVisible, onClose }) {
                 <Notice
                     iconName="wifi-off"
                     title="You’re offline"
-                    message="Our server’s copies go the next time you open Dawnpost online, so keep the app until then."
+                    message="Our server’s copies go when you next open Dawnpost online."
                 />
             )}
             {errorMessage && <Notice kind="error" message={errorMessage} />}

@@ -20,7 +20,7 @@ test('offline, the dialog says that the server’s copies are deleted later', as
 
     await runAndSettle(() => phone.network.setConnected(false));
 
-    expect(screen.getByText(/the next time you open Dawnpost online/)).toBeOnTheScreen();
+    expect(screen.getByText(/when you next open Dawnpost online/)).toBeOnTheScreen();
 });
 
 test('cancelling changes no stored value', async () => {

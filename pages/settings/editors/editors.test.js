@@ -19,7 +19,7 @@ describe('gate times', () => {
 
         await editMorningHour('10');
 
-        expect(screen.getByText('Your change starts tomorrow at 10:00')).toBeOnTheScreen();
+        expect(screen.getByText('New times start tomorrow morning')).toBeOnTheScreen();
     });
 
     test('saving returns to Settings, which shows the new time as pending', async () => {
@@ -29,7 +29,17 @@ describe('gate times', () => {
         await pressButton('Save times');
 
         expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
-        expect(screen.getByText('Your change starts tomorrow at 10:00')).toBeOnTheScreen();
+        expect(screen.getByText('New times start tomorrow morning')).toBeOnTheScreen();
+    });
+
+    test('the pending notice disappears once the new times have started', async () => {
+        const phone = await renderSettings();
+        await editMorningHour('10');
+        await pressButton('Save times');
+
+        await runAndSettle(() => phone.clock.setTime('2027-01-09T10:00'));
+
+        expect(screen.queryByText(/New times start/)).toBeNull();
     });
 
     test('invalid times cannot be saved', async () => {

@@ -19,11 +19,7 @@ export default function TimesScreen() {
     return (
         <EditorScreen
             title="Gate times"
-            description={
-                gate.lockedCycle
-                    ? 'New times don’t unlock your apps. The gate that’s waiting still needs you.'
-                    : 'Your next gate keeps its time, so a change never skips one.'
-            }
+            description="A gate that’s locked or coming next keeps its time."
             saveLabel="Save times"
             hasChanges={!shallow(times, savedTimes)}
             isValid={isValid}

@@ -14,9 +14,9 @@ export default function HistoryLockRow() {
 
     return (
         <SwitchRow
-            iconName="fingerprint"
+            iconName="book-lock-outline"
             label="History lock"
-            description="Open your notes with your face, fingerprint or passcode"
+            description="Face, fingerprint or passcode"
             isOn={isOn}
             isLoading={isAuthenticating}
             onChange={toggleLock}
