@@ -1,5 +1,6 @@
 import EmptyState from '../../components/empty_state';
 import { useAnnouncement } from '../../components/screen_reader';
+import BlankLetter from './blank_letter';
 
 const FIRST_USE_CONTENT = {
     read: {
@@ -7,7 +8,7 @@ const FIRST_USE_CONTENT = {
         message: 'Every note you read is kept here.',
     },
     written: {
-        iconName: 'fountain-pen-tip',
+        artwork: <BlankLetter />,
         title: 'You’ll write your first note at your night gate',
         message: 'Shared or private, each one is kept here.',
     },
@@ -19,7 +20,7 @@ function getContent({ kind, query, isFavouritesOnly }) {
         return {
             iconName: 'email-search-outline',
             title: isFavouritesOnly ? 'No favourites match' : 'No notes match',
-            message: `Try another word or a place, or look under ${otherList}.`,
+            message: `Try another word, or look under ${otherList}.`,
         };
     }
     if (isFavouritesOnly) {

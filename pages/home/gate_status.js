@@ -1,4 +1,5 @@
 import Button from '../../components/button';
+import { formatSelection } from '../../domain/formatters';
 import { useGateNavigation } from '../../navigation/use_gate_navigation';
 import { useAppStore } from '../../state/hooks/app_context';
 import { useDateFormatters } from '../../state/hooks/use_date_formatters';
@@ -26,9 +27,11 @@ const LOCKED_CARDS = {
 export default function GateStatus({ selectionFlow }) {
     const lockedCycle = useAppStore((state) => state.gate.lockedCycle);
     const nextCycle = useAppStore((state) => state.gate.nextCycle);
+    const selection = useAppStore((state) => state.gate.selection);
     const problem = useAppStore(selectLockingProblem);
     const { openCurrentGate } = useGateNavigation();
     const { formatTime } = useDateFormatters();
+    const selectionLabel = selection ? formatSelection(selection) : 'Your apps';
 
     if (lockedCycle) {
         const { phase, message, buttonLabel, buttonVariant } = LOCKED_CARDS[lockedCycle.kind];
@@ -37,6 +40,7 @@ export default function GateStatus({ selectionFlow }) {
                 <SkyStatus
                     phase={phase}
                     iconName="lock-outline"
+                    overline={selectionLabel}
                     title="Locked"
                     message={message}
                     button={
@@ -62,6 +66,7 @@ export default function GateStatus({ selectionFlow }) {
         <SkyStatus
             phase={nextCycle.kind === 'night' ? 'day' : 'night'}
             iconName="lock-open-variant-outline"
+            overline={selectionLabel}
             title={`Open until ${lockTime}`}
             message={<GateCountdown cycle={nextCycle} />}
         />

@@ -18,7 +18,7 @@ export default function HistoryFooter({ history, filter }) {
             <EmptyState
                 iconName="alert-circle-outline"
                 tone="warning"
-                title={`We couldn’t open your ${notes.length > 0 ? 'older notes' : 'notes'}`}
+                title={notes.length > 0 ? 'Older notes didn’t load' : 'Your notes didn’t load'}
                 message="Your phone’s storage didn’t answer. Nothing has been deleted."
             >
                 <Button

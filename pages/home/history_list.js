@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { Keyboard, RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import LockedHistory from '../../components/locked_history';
@@ -10,15 +10,14 @@ import { useActions, useAppStore } from '../../state/hooks/app_context';
 import { useHistoryList } from '../../state/hooks/use_history';
 import { selectIsHistoryLocked, selectIsLocked } from '../../state/selectors';
 import { useAppTheme } from '../../theme/app_theme';
+import { useIsCompact } from '../../theme/layout';
 import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
+import HistoryCell from './history_cell';
 import HistoryFooter from './history_footer';
 import NoteCard from './note_card';
 
 const NO_NOTES = [];
 const CELL_PADDING = SPACING.md / 2;
-
-/** At a font scale of 1. A narrower column would break long words. */
-const MIN_TWO_COLUMN_WIDTH = 300;
 
 /** Anchoring would scroll the header away when a filter changes the first visible card. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -40,7 +39,7 @@ function getNoteKey(note) {
 export default function HistoryList({ filter, isSearching, header }) {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
-    const { width, fontScale } = useWindowDimensions();
+    const isCompact = useIsCompact();
     const { refreshFromServer, showToast } = useActions();
     const isHistoryLocked = useAppStore(selectIsHistoryLocked);
     const isGateLocked = useAppStore(selectIsLocked);
@@ -63,10 +62,11 @@ export default function HistoryList({ filter, isSearching, header }) {
         <FlashList
             ref={listRef}
             masonry
-            numColumns={width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1}
+            numColumns={isCompact ? 1 : 2}
             data={isHistoryLocked ? NO_NOTES : history.notes}
             renderItem={renderNote}
             keyExtractor={getNoteKey}
+            CellRendererComponent={HistoryCell}
             onEndReached={canLoadMore ? history.loadMore : null}
             onEndReachedThreshold={1}
             maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
@@ -77,7 +77,10 @@ export default function HistoryList({ filter, isSearching, header }) {
             ListHeaderComponentStyle={styles.header}
             ListFooterComponent={
                 isHistoryLocked ? (
-                    <LockedHistory buttonVariant="secondary" />
+                    <LockedHistory
+                        buttonVariant="secondary"
+                        style={isCompact && styles.compactLock}
+                    />
                 ) : (
                     <HistoryFooter history={history} filter={filter} />
                 )
@@ -100,8 +103,9 @@ const styles = StyleSheet.create({
     header: {
         gap: SPACING.lg,
         paddingHorizontal: CELL_PADDING,
-        paddingTop: SPACING.xs,
+        paddingTop: SPACING.sm,
         paddingBottom: SPACING.lg - CELL_PADDING,
     },
+    compactLock: { paddingTop: 0 },
     cell: { padding: CELL_PADDING },
 });

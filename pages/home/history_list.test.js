@@ -7,6 +7,7 @@ import { renderHome, searchNotes, toggleCheckbox } from '../../tests/support/hom
 import { pressButton, pressRadio, runAndSettle } from '../../tests/support/render_app';
 import { buildReadNote, buildWrittenNote } from '../../tests/support/sample_notes';
 import { START_TIME } from '../../tests/support/test_phone';
+import HistoryCell from './history_cell';
 
 const TRAIN_NOTE = buildReadNote();
 const SHEETS_NOTE = buildReadNote({
@@ -106,6 +107,17 @@ describe('a search', () => {
         await pressButton('Close search');
 
         expect(queryCards()).toHaveLength(2);
+    });
+
+    test('tolerates a late layout event for a card that it removed', async () => {
+        await renderHome({ notes: [TRAIN_NOTE, SHEETS_NOTE] });
+        const [, sheetsCell] = screen.UNSAFE_getAllByType(HistoryCell);
+        const { onLayout } = sheetsCell.findByType(View).props;
+
+        await searchNotes('train');
+
+        const layout = { width: 180, height: 120 };
+        expect(() => onLayout({ nativeEvent: { layout } })).not.toThrow();
     });
 
     test('is closed by Android’s Back button', async () => {

@@ -10,6 +10,7 @@ import { useThemedStyles } from '../../theme/app_theme';
 import { RADII, SPACING } from '../../theme/spacing';
 import CardOverline from './card_overline';
 import { getProblemContent } from './problem_content';
+import SkyStatus from './sky_status';
 import { useProblemAction } from './use_problem_action';
 
 /** While `isLocked` it is only a Notice, because the gate's button is the screen's main action. */
@@ -27,6 +28,12 @@ export default function LockingProblem({ problem, isLocked, selectionFlow }) {
 
     if (isLocked) {
         return <Notice kind="warning" {...content} onAction={onAction} />;
+    }
+
+    // Nothing has gone wrong for a new user, so this card is not styled as a warning.
+    if (problem === 'notSubscribed') {
+        const button = <Button variant="surface" label={content.actionLabel} onPress={onAction} />;
+        return <SkyStatus phase="dawn" overline={overline} {...content} button={button} />;
     }
 
     // The result 'locked' is out of date once the gate has been passed.

@@ -10,7 +10,7 @@ import { useDateFormatters } from '../../state/hooks/use_date_formatters';
 import { selectToday } from '../../state/selectors';
 import { useAppTheme } from '../../theme/app_theme';
 import { RADII, SPACING } from '../../theme/spacing';
-import { chooseTint, getCaption, getMarkers } from './note_card_content';
+import { chooseTint, getCaption } from './note_card_content';
 
 const ICON_SIZE = 16;
 
@@ -40,11 +40,11 @@ export default function NoteCard({ note }) {
                 <AppText variant="caption" color="textMuted" style={styles.label}>
                     {formatRelativeDate(note.date, today)}
                 </AppText>
-                {getMarkers(note).map(({ iconName, label, color }) => (
-                    <View key={label} role="img" aria-label={label}>
-                        <Icon name={iconName} size={ICON_SIZE} color={color} />
+                {note.isFavourite && (
+                    <View role="img" aria-label="Favourite">
+                        <Icon name="star" size={ICON_SIZE} color="accent" />
                     </View>
-                ))}
+                )}
             </View>
         </Touchable>
     );

@@ -1,4 +1,3 @@
-import { REACTIONS } from '../../components/reactions';
 import { getStatusBadge } from '../../components/written_note_status';
 import { formatCount } from '../../domain/formatters';
 import { countReactions } from '../../domain/notes';
@@ -8,11 +7,11 @@ function getReadNoteCaption({ isFlagged, source, placeLabel }) {
         return { iconName: 'flag-outline', label: 'Flagged note' };
     }
     if (source === 'bundled') {
-        return { iconName: 'book-open-page-variant-outline', label: 'App’s collection' };
+        return { iconName: 'book-open-blank-variant-outline', label: 'App’s collection' };
     }
     return placeLabel
         ? { iconName: 'map-marker-outline', label: placeLabel }
-        : { iconName: 'earth', label: 'Somewhere' };
+        : { iconName: 'map-marker-question-outline', label: 'Somewhere' };
 }
 
 function getWrittenNoteCaption(note) {
@@ -27,20 +26,6 @@ function getWrittenNoteCaption(note) {
 /** @returns `{ iconName, label }`: where a read note came from, or what became of a written one. */
 export function getCaption(note) {
     return note.kind === 'read' ? getReadNoteCaption(note) : getWrittenNoteCaption(note);
-}
-
-/** @returns one `{ iconName, label, color }` for the user's reaction, and one for a favourite. */
-export function getMarkers(note) {
-    const reaction = REACTIONS.find(({ value }) => value === note.reaction);
-    return [
-        reaction &&
-            !note.isFlagged && {
-                iconName: reaction.iconName,
-                label: reaction.label,
-                color: 'textMuted',
-            },
-        note.isFavourite && { iconName: 'star', label: 'Favourite', color: 'accent' },
-    ].filter(Boolean);
 }
 
 export function chooseTint(noteId, tints) {

@@ -2,8 +2,9 @@ import { getPermissionProblem } from '../../components/app_selection_messages';
 
 const NOT_SUBSCRIBED = {
     iconName: 'email-outline',
+    overline: 'Not locking yet',
     title: 'Your gates are ready',
-    message: 'Subscribe, and your apps will lock each morning and night.',
+    message: 'Subscribe to turn them on',
     actionLabel: 'See the subscription',
 };
 

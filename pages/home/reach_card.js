@@ -10,7 +10,7 @@ function describeReach(reachedCount, hasSharedNote) {
     if (reachedCount > 0) {
         return 'Strangers who reacted to your notes';
     }
-    return hasSharedNote ? 'No reactions yet since Monday' : 'Share a note to reach someone';
+    return hasSharedNote ? 'Strangers’ reactions will count here' : 'Share a note to reach someone';
 }
 
 export default function ReachCard() {

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/app_text';
 import SkyCard from '../../components/sky_card';
-import { formatSelection } from '../../domain/formatters';
-import { useAppStore } from '../../state/hooks/app_context';
+import { useIsCompact } from '../../theme/layout';
 import { SPACING } from '../../theme/spacing';
 import CardOverline from './card_overline';
 
@@ -12,18 +11,15 @@ const SUN_CLEARANCE = 52;
 const HILL_CLEARANCE = 28;
 
 /** `message` is text, or a component that renders text. `button` makes the card taller. */
-export default function SkyStatus({ phase, iconName, title, message, button }) {
-    const selection = useAppStore((state) => state.gate.selection);
+export default function SkyStatus({ phase, iconName, overline, title, message, button }) {
+    const isCompact = useIsCompact();
 
     return (
         <SkyCard phase={phase} size={button ? 'tallCard' : 'card'}>
             <View accessible style={styles.texts}>
                 <View style={styles.heading}>
-                    <CardOverline
-                        iconName={iconName}
-                        label={selection ? formatSelection(selection) : 'Your apps'}
-                    />
-                    <AppText variant="title">{title}</AppText>
+                    <CardOverline iconName={iconName} label={overline} />
+                    <AppText variant={isCompact ? 'heading' : 'title'}>{title}</AppText>
                 </View>
                 <AppText>{message}</AppText>
             </View>

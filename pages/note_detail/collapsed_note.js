@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import Button from '../../components/button';
 import Card from '../../components/card';
 import EmptyState from '../../components/empty_state';
@@ -13,7 +15,7 @@ export default function CollapsedNote({ note, onExpand }) {
 
     return (
         <>
-            <Card>
+            <Card style={styles.card}>
                 <EmptyState
                     iconName="flag-outline"
                     tone="neutral"
@@ -36,3 +38,7 @@ export default function CollapsedNote({ note, onExpand }) {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    card: { paddingVertical: 0 },
+});

@@ -7,6 +7,7 @@ import ScreenHeader from '../../components/screen_header';
 import { useAppStore } from '../../state/hooks/app_context';
 import { useDateFormatters } from '../../state/hooks/use_date_formatters';
 import { selectToday } from '../../state/selectors';
+import { useIsCompact } from '../../theme/layout';
 import { SPACING } from '../../theme/spacing';
 
 /** A screen titled with a note's `date`. */
@@ -14,14 +15,16 @@ export default function NoteFrame({ date, headerActions, children }) {
     const navigation = useNavigation();
     const today = useAppStore(selectToday);
     const { formatDate, formatLongDate } = useDateFormatters();
+    const isCompact = useIsCompact();
     const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    const title = isThisYear && !isCompact ? formatLongDate(date) : formatDate(date, today);
 
     return (
         <Screen
             header={
                 <PrivateView>
                     <ScreenHeader
-                        title={isThisYear ? formatLongDate(date) : formatDate(date, today)}
+                        title={title}
                         onBack={navigation.goBack}
                         actions={headerActions}
                     />

@@ -4,9 +4,14 @@ import AppText from '../../components/app_text';
 import Card from '../../components/card';
 import Icon from '../../components/icon';
 import { REACTIONS } from '../../components/reactions';
+import { useFontScale } from '../../theme/layout';
 import { SPACING } from '../../theme/spacing';
 
+const MIN_TILE_WIDTH = 80;
+
 export default function ReactionCounts({ counts }) {
+    const flexBasis = MIN_TILE_WIDTH * useFontScale();
+
     return (
         <View style={styles.row}>
             {REACTIONS.map(({ value, label, iconName }) => (
@@ -15,7 +20,7 @@ export default function ReactionCounts({ counts }) {
                     accessible
                     role="group"
                     aria-label={`${label}: ${counts[value]}`}
-                    style={styles.tile}
+                    style={[styles.tile, { flexBasis }]}
                 >
                     <Icon name={iconName} color={counts[value] > 0 ? 'accent' : 'textMuted'} />
                     <AppText variant="heading" color={counts[value] > 0 ? 'text' : 'textMuted'}>
@@ -35,7 +40,6 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     tile: {
         flexGrow: 1,
-        minWidth: '28%',
         alignItems: 'center',
         paddingHorizontal: SPACING.xs,
         paddingVertical: SPACING.md,

@@ -24,7 +24,7 @@ const REJECTIONS = new Map(
 
 function describePendingNote({ moderationReason }) {
     if (moderationReason === 'self_harm') {
-        return 'A person will read it before it’s shared. You’ve done nothing wrong.';
+        return 'We’re holding it back from strangers for now. You’ve done nothing wrong.';
     }
     if (moderationReason === 'reported') {
         return 'Some readers flagged it, so it’s paused while a person takes a look.';
@@ -35,11 +35,11 @@ function describePendingNote({ moderationReason }) {
 /** The sentence under a written note's status. */
 export function describeStatus(note, { isConnected }) {
     if (note.isImported) {
-        return 'It came from a file, so it isn’t sent or updated. Deleting it removes only this copy.';
+        return 'It came from a file that you imported, so it isn’t sent or updated. Deleting it removes only this copy.';
     }
     switch (note.status) {
         case 'local':
-            return 'Only you can read it. It never leaves this phone.';
+            return 'It never leaves this phone.';
         case 'queued':
             return isConnected
                 ? 'It’s safe on this phone, and we’ll send it as soon as we can.'
@@ -47,7 +47,7 @@ export function describeStatus(note, { isConnected }) {
         case 'pending':
             return describePendingNote(note);
         case 'approved':
-            return 'Checked, and reaching strangers’ mornings.';
+            return 'Reaching strangers’ mornings.';
         case 'rejected':
             return `${REJECTIONS.get(note.moderationReason) ?? DEFAULT_REJECTION} It’s still yours to keep.`;
         default:
