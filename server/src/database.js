@@ -1,9 +1,11 @@
 import pg from 'pg';
 import { ApiError } from './errors.js';
 
-// The timeouts make a request fail before the morning gate's own 4-second timeout.
 const POOL_OPTIONS = {
     max: 10,
+    // A new connection must plan every statement again, so the pool keeps idle ones for a while.
+    idleTimeoutMillis: 4 * 60 * 1000,
+    // Each of these three is shorter than the morning gate's own timeout of 4 seconds.
     connectionTimeoutMillis: 1000,
     statement_timeout: 2000,
     query_timeout: 2500,
@@ -14,6 +16,16 @@ const POOL_OPTIONS = {
 // SQLSTATE prefixes: connection exception, read-only standby, idle transaction timeout, rollback
 // (deadlock), insufficient resources, and operator intervention (statement timeout, shutdown).
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|25006|25P03|40|53|57)/;
+
+const statementNamesByText = new Map();
+
+/** pg prepares a named statement once for each connection, instead of once for each call. */
+function getStatementName(text) {
+    if (!statementNamesByText.has(text)) {
+        statementNamesByText.set(text, `statement_${statementNamesByText.size}`);
+    }
+    return statementNamesByText.get(text);
+}
 
 function isTransientError(error) {
     // pg reports a lost socket and its own timeouts as plain errors, without a SQLSTATE.
@@ -34,9 +46,9 @@ async function acquireConnection(pool) {
     let isBroken = false;
 
     return {
-        async query(statement, values) {
+        async query(text, values) {
             try {
-                return await client.query(statement, values);
+                return await client.query({ name: getStatementName(text), text, values });
             } catch (error) {
                 isBroken = isTransientError(error);
                 throw isBroken ? createUnavailableError(error) : error;
@@ -54,7 +66,7 @@ async function acquireConnection(pool) {
 
 /**
  * Creates the connection pool. The result and the argument of a `runTransaction` callback both
- * have pg's `query` method, so a function in queries/ accepts either. A transient failure throws
+ * have `query(text, values)`, where `text` is one constant statement. A transient failure throws
  * `database_unavailable`.
  */
 export function createDatabase({ databaseUrl, logger, poolOptions }) {
@@ -68,10 +80,10 @@ export function createDatabase({ databaseUrl, logger, poolOptions }) {
     pool.on('release', (error, client) => client.off('error', logConnectionError));
 
     return {
-        async query(statement, values) {
+        async query(text, values) {
             const connection = await acquireConnection(pool);
             try {
-                return await connection.query(statement, values);
+                return await connection.query(text, values);
             } finally {
                 connection.releaseClient();
             }

@@ -6,13 +6,12 @@ import { ApiError } from '../errors.js';
  * `dailyLimit` is reached.
  */
 export async function deliverNextNote(database, { readerId, idempotencyKey, dailyLimit }) {
-    const { rows } = await database.query({
-        name: 'deliver_next_note',
-        text: `SELECT delivered_id AS id, delivered_text AS text,
-                delivered_place_label AS "placeLabel", retry_after_seconds AS "retryAfterSeconds"
-            FROM deliver_next_note($1, $2, $3)`,
-        values: [readerId, idempotencyKey, dailyLimit],
-    });
+    const { rows } = await database.query(
+        `SELECT delivered_id AS id, delivered_text AS text,
+            delivered_place_label AS "placeLabel", retry_after_seconds AS "retryAfterSeconds"
+        FROM deliver_next_note($1, $2, $3)`,
+        [readerId, idempotencyKey, dailyLimit],
+    );
     const { retryAfterSeconds, ...note } = rows[0];
     return { note: note.id === null ? null : note, retryAfterSeconds };
 }

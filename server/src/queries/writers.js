@@ -1,11 +1,9 @@
 import { acquireBulkChangeLock } from './locks.js';
 
 export async function findSecretHash(database, writerId) {
-    const { rows } = await database.query({
-        name: 'find_secret_hash',
-        text: 'SELECT secret_hash FROM writers WHERE id = $1',
-        values: [writerId],
-    });
+    const { rows } = await database.query('SELECT secret_hash FROM writers WHERE id = $1', [
+        writerId,
+    ]);
     return rows[0]?.secret_hash;
 }
 
