@@ -8,7 +8,6 @@ import Screen from '../../components/screen';
 import ScreenHeader from '../../components/screen_header';
 import SkyCard from '../../components/sky_card';
 import { useServices } from '../../state/hooks/app_context';
-import { useAppTheme } from '../../theme/app_theme';
 import { SPACING } from '../../theme/spacing';
 import SupportRow from './support_row';
 
@@ -20,11 +19,10 @@ const DOCUMENT_ROWS = [
 
 export default function AboutScreen({ navigation }) {
     const { appInfo } = useServices();
-    const { isDark } = useAppTheme();
 
     return (
         <Screen header={<ScreenHeader title="About" onBack={navigation.goBack} />}>
-            <SkyCard phase={isDark ? 'night' : 'dawn'} size="tallCard" style={styles.banner}>
+            <SkyCard phase="dawn" size="tallCard" style={styles.banner}>
                 <AppText variant="heading">Dawnpost</AppText>
                 <AppText variant="detail">Version {appInfo.version}</AppText>
                 <Envelope width={132} style={styles.envelope} />

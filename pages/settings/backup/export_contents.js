@@ -4,17 +4,14 @@ import AppText from '../../../components/app_text';
 import ListSection from '../../../components/list_section';
 import SkyCard from '../../../components/sky_card';
 import { formatCount } from '../../../domain/formatters';
-import { useAppTheme } from '../../../theme/app_theme';
 import { SPACING } from '../../../theme/spacing';
 import NoteCountRow from './note_count_row';
 import PrivateNotesNotice from './private_notes_notice';
 
 export default function ExportContents({ readCount, sharedCount, privateCount }) {
-    const { isDark } = useAppTheme();
-
     return (
         <>
-            <SkyCard phase={isDark ? 'night' : 'day'} style={styles.banner}>
+            <SkyCard phase="day" style={styles.banner}>
                 <AppText variant="heading">{formatCount(readCount + sharedCount, 'note')}</AppText>
                 <AppText variant="detail">In one file, to keep</AppText>
             </SkyCard>
