@@ -13,6 +13,7 @@ import Button from './button';
 import Card from './card';
 import Notice from './notice';
 import { useAnnouncement } from './screen_reader';
+import { useIsShortScreen } from './use_is_short_screen';
 
 function getSummary({ isComplete, selection, permission, permissionKind }) {
     if (isComplete) {
@@ -32,6 +33,7 @@ function getSummary({ isComplete, selection, permission, permissionKind }) {
  * shows an AppSelectionButton.
  */
 export default function AppSelectionCard({ flow }) {
+    const isShortScreen = useIsShortScreen();
     const problem = getPermissionProblem(flow);
     const { title, message } = problem ?? getSummary(flow);
     const pickerNotice = getPickerNotice(flow);
@@ -40,7 +42,7 @@ export default function AppSelectionCard({ flow }) {
     return (
         <>
             {pickerNotice && <Notice {...pickerNotice} />}
-            <Card style={styles.card}>
+            <Card style={[styles.card, isShortScreen && styles.shortCard]}>
                 <AppTileGrid hasPadlocks={flow.isComplete} warningIconName={problem?.iconName} />
                 <View accessible style={styles.texts}>
                     <AppText variant="heading" align="center">
@@ -68,6 +70,7 @@ export default function AppSelectionCard({ flow }) {
 
 const styles = StyleSheet.create({
     card: { alignItems: 'center', gap: SPACING.md, padding: SPACING.xl, borderRadius: RADII.panel },
+    shortCard: { paddingVertical: SPACING.md },
     texts: { alignSelf: 'stretch', gap: SPACING.xs },
     changeButton: { marginTop: -SPACING.md, marginBottom: -SPACING.sm },
 });

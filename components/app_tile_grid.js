@@ -33,11 +33,13 @@ export default function AppTileGrid({ hasPadlocks, warningIconName }) {
                             { backgroundColor: noteTints[index % noteTints.length] },
                         ]}
                     >
-                        <Icon
-                            name={iconName}
-                            size={30}
-                            color={hasPadlocks ? 'text' : 'textMuted'}
-                        />
+                        {!warningIconName && (
+                            <Icon
+                                name={iconName}
+                                size={30}
+                                color={hasPadlocks ? 'text' : 'textMuted'}
+                            />
+                        )}
                         {hasPadlocks && (
                             <View style={styles.badge}>
                                 <Icon name="lock" size={14} color="onAccent" />
@@ -73,7 +75,7 @@ function createStyles({ colors }) {
             justifyContent: 'center',
             borderRadius: RADII.panel - SPACING.xs,
         },
-        dimmed: { opacity: 0.35 },
+        dimmed: { opacity: 0.5 },
         overlay: { alignItems: 'center', justifyContent: 'center' },
         warning: {
             width: WARNING_SIZE,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import BottomSheet from '../../components/bottom_sheet';
@@ -7,45 +8,62 @@ import { useActions } from '../../state/hooks/app_context';
 import { SPACING } from '../../theme/spacing';
 import ReminderPreview from './reminder_preview';
 
-/** Explains reminders before the system asks. `onAnswered` runs whatever the answer is. */
-export default function ReminderSheet({ isVisible, morningTime, onAnswered, onClose }) {
-    const { setRemindersEnabled, showToast } = useActions();
+const OFFER_TEXTS = {
+    title: 'Would a reminder help?',
+    message: 'One at each gate, and a tap takes you straight there.',
+};
+const REFUSAL_TEXTS = {
+    title: 'Reminders are off',
+    message:
+        'Your gates still work. When an app is locked, just open Dawnpost. You can turn reminders on later in Settings.',
+};
+
+/** Explains reminders before the system asks. Every answer leads to `onContinue`. */
+export default function ReminderSheet({ isVisible, morningTime, onContinue, onClose }) {
+    const { setRemindersEnabled } = useActions();
+    const [isRefused, setIsRefused] = useState(false);
 
     const [isRequesting, acceptReminders] = usePendingAction(async () => {
         const permission = await setRemindersEnabled(true);
-        if (permission !== 'granted') {
-            showToast('info', 'Reminders are off. Your gates still work.');
+        if (permission === 'granted') {
+            onContinue();
+        } else {
+            setIsRefused(true);
         }
-        onAnswered();
     });
 
     function declineReminders() {
         setRemindersEnabled(false);
-        onAnswered();
+        onContinue();
     }
 
     return (
         <BottomSheet
+            {...(isRefused ? REFUSAL_TEXTS : OFFER_TEXTS)}
             isVisible={isVisible}
-            title="Want to know when it’s time?"
-            message="One reminder at each gate, and a tap takes you straight there."
             isBusy={isRequesting}
             onClose={onClose}
         >
-            <ReminderPreview morningTime={morningTime} />
-            <View style={styles.actions}>
-                <Button
-                    label="Turn on reminders"
-                    isLoading={isRequesting}
-                    onPress={acceptReminders}
-                />
-                <Button
-                    variant="muted"
-                    label="Not now"
-                    isDisabled={isRequesting}
-                    onPress={declineReminders}
-                />
-            </View>
+            {isRefused ? (
+                <Button label="Continue without reminders" onPress={onContinue} />
+            ) : (
+                <>
+                    <ReminderPreview morningTime={morningTime} />
+                    <View style={styles.actions}>
+                        <Button
+                            label="Turn on reminders"
+                            isLoading={isRequesting}
+                            onPress={acceptReminders}
+                        />
+                        <Button
+                            variant="muted"
+                            label="Not now"
+                            isDisabled={isRequesting}
+                            onPress={declineReminders}
+                        />
+                    </View>
+                </>
+            )}
         </BottomSheet>
     );
 }

@@ -50,7 +50,7 @@ export default function SetupTimesScreen({ navigation }) {
             <ReminderSheet
                 isVisible={isSheetVisible}
                 morningTime={times.morningTime}
-                onAnswered={openNextStep}
+                onContinue={openNextStep}
                 onClose={() => setIsSheetVisible(false)}
             />
         </>

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressRadio, relaunchApp } from '../../tests/support/render_app';
-import {
-    getPlaceField,
-    pickGateTime,
-    renderPlaceStep,
-    renderTimesStep,
-} from '../../tests/support/setup_steps';
+import { getPlaceField, pickGateTime, renderTimesStep } from '../../tests/support/setup_steps';
 import { createTestPhone } from '../../tests/support/test_phone';
 
 async function continueWithoutReminders() {
@@ -55,8 +50,11 @@ test('submitted times survive a restart', async () => {
 test('a refused notification permission does not block the setup', async () => {
     const phone = createTestPhone();
     phone.notifier.setPermissionResponse('denied');
+    await renderTimesStep(phone);
+    await pressButton('Continue');
+    await pressButton('Turn on reminders');
 
-    await renderPlaceStep(phone);
+    await pressButton('Continue without reminders');
 
     expect(getPlaceField()).toBeOnTheScreen();
 });

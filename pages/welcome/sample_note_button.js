@@ -13,7 +13,7 @@ export default function SampleNoteButton({ onPress }) {
     const isShortScreen = useIsShortScreen();
 
     return (
-        <Touchable onPress={onPress} style={styles.button}>
+        <Touchable onPress={onPress} style={[styles.button, isShortScreen && styles.shortButton]}>
             <View style={styles.envelope}>
                 <Envelope width={isShortScreen ? 124 : 228} />
             </View>
@@ -28,7 +28,8 @@ export default function SampleNoteButton({ onPress }) {
 }
 
 const styles = StyleSheet.create({
-    button: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', gap: SPACING.md },
+    button: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', gap: SPACING.xxxl + SPACING.sm },
+    shortButton: { gap: SPACING.md },
     envelope: { flexGrow: 1, justifyContent: 'center' },
     pill: {
         maxWidth: '100%',

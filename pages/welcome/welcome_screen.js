@@ -15,7 +15,7 @@ export default function WelcomeScreen({ navigation }) {
             hero={<SampleNoteButton onPress={() => navigation.navigate('PracticeGate')} />}
         >
             <ScreenIntro
-                title="Start and end the day with thanks"
+                title="Start and end the day with&nbsp;thanks"
                 description="Your distracting apps lock twice a day. A minute of gratitude opens them."
             />
             <FeatureRow
