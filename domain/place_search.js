@@ -18,11 +18,11 @@ function parseRow(row) {
 
 function loadIndex() {
     // Metro evaluates a module at its first require, so an import would load the list at launch.
-    const rows = require('../assets/places/search_index.json');
+    const { countryRows, rowsByInitial } = require('../assets/places/search_index.json');
     const countryEntries = Object.entries(countryCodeByName);
     return {
-        rows,
-        countries: rows.filter((row) => row.endsWith('|')).map(parseRow),
+        rowsByInitial,
+        countries: countryRows.map(parseRow),
         countryNameByCode: new Map(countryEntries.map(([name, code]) => [code, name])),
     };
 }
@@ -112,7 +112,8 @@ export function searchPlaces(query) {
     }
     const words = queryKey.split(' ');
     const [firstWord] = words;
-    const candidateRows = getIndex().rows.filter((row) => row.includes(firstWord));
+    const initialRows = getIndex().rowsByInitial[firstWord[0]] ?? [];
+    const candidateRows = initialRows.filter((row) => row.includes(firstWord));
     const namedRows = findNamedRows(candidateRows, queryKey);
     return takeDistinctPlaces(
         namedRows.length > 0 ? namedRows : findQualifiedRows(candidateRows, words),

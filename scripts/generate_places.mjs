@@ -74,10 +74,23 @@ function createIndexRows({ names, countryCode, city }) {
         .map((key) => `${key}|${countryCode}|${city}`);
 }
 
+/** Lists a row under the initial of each word in its key, so that a query scans one short list. */
+function groupRowsByInitial(rows) {
+    const rowsByInitial = {};
+    for (const row of rows) {
+        const [searchKey] = row.split('|');
+        for (const initial of new Set(searchKey.split(' ').map((word) => word[0]))) {
+            rowsByInitial[initial] ??= [];
+            rowsByInitial[initial].push(row);
+        }
+    }
+    return rowsByInitial;
+}
+
 async function writeJson(relativePath, value) {
     const fileUrl = new URL(`../${relativePath}`, import.meta.url);
     await writeFile(fileUrl, `${JSON.stringify(value, null, 2)}\n`);
-    console.log(`Wrote ${Object.keys(value).length} entries to ${relativePath}`);
+    console.log(`Wrote ${relativePath}`);
 }
 
 const countries = listCountries();
@@ -87,9 +100,12 @@ const places = [...countries, ...listCities()].sort(
 const countryCodeByName = Object.fromEntries(
     countries.map(({ label, countryCode }) => [label, countryCode]),
 );
-const indexRows = [...new Set(places.flatMap(createIndexRows))];
+const searchIndex = {
+    countryRows: [...new Set(countries.flatMap(createIndexRows))],
+    rowsByInitial: groupRowsByInitial(new Set(places.flatMap(createIndexRows))),
+};
 const placeLabels = [...new Set(places.map(({ label }) => label))].sort();
 
 await writeJson('assets/places/countries.json', countryCodeByName);
-await writeJson('assets/places/search_index.json', indexRows);
+await writeJson('assets/places/search_index.json', searchIndex);
 await writeJson('server/data/place_labels.json', placeLabels);
