@@ -37,7 +37,7 @@ export default function DevHandle({ clock, onPress }) {
             <AppText variant="captionStrong" color="accent">
                 Dev panel
             </AppText>
-            <AppText variant="caption">{format(clock.getNow(), 'EEE HH.mm')}</AppText>
+            <AppText variant="caption">{format(clock.getNow(), 'EEE HH:mm')}</AppText>
         </Touchable>
     );
 }

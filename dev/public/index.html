@@ -37,6 +37,17 @@
                 padding-bottom: var(--bottom-inset) !important;
             }
 
+            /* A phone keeps the layout of a covered screen. React Native Screens removes it here,
+               and FlashList then measures every card as empty and renders the whole history. */
+            #root [style*='display: none'] {
+                display: flex !important;
+
+                &,
+                & * {
+                    visibility: hidden !important;
+                }
+            }
+
             /* A small phone has a low status bar and no home indicator. */
             @media (max-height: 667px) {
                 html {

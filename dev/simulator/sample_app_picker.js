@@ -4,6 +4,8 @@ import { createPickerController } from '../../services/app_blocker/picker_contro
 import FakeScreenTimePicker from '../fakes/fake_screen_time_picker';
 import { SAMPLE_APPS } from '../sample_data/sample_apps';
 
+const DEFAULT_APP_COUNT = 6;
+
 function createScreenTimePicker(fakeAppBlocker) {
     const { openPicker, PickerHost } = createPickerController(FakeScreenTimePicker);
 
@@ -20,9 +22,24 @@ function createScreenTimePicker(fakeAppBlocker) {
     return { pickApps, PickerHost };
 }
 
+function createAppListPicker(fakeAppBlocker) {
+    // A skipped setup takes the fake's own result, and the list must be able to parse its token.
+    const packageNames = SAMPLE_APPS.slice(0, DEFAULT_APP_COUNT).map((app) => app.packageName);
+    fakeAppBlocker.setPickerResult({
+        result: 'selected',
+        selection: {
+            token: JSON.stringify(packageNames),
+            appCount: DEFAULT_APP_COUNT,
+            categoryCount: 0,
+            webDomainCount: 0,
+        },
+    });
+    return createAndroidAppPicker({ AppListPicker, listApps: async () => SAMPLE_APPS });
+}
+
 /** Returns a visible `{ pickApps, PickerHost }` for the fake app blocker, which has no UI. */
 export function createSampleAppPicker(fakeAppBlocker) {
     return fakeAppBlocker.permissionKind === 'screenTime'
         ? createScreenTimePicker(fakeAppBlocker)
-        : createAndroidAppPicker({ AppListPicker, listApps: async () => SAMPLE_APPS });
+        : createAppListPicker(fakeAppBlocker);
 }

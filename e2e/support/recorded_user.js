@@ -51,7 +51,7 @@ export async function createRecordedUser(openPhone, { time, timeZone: homeTimeZo
         await expect(letterText).toHaveCount(1);
         const note = {
             date,
-            text: (await letterText.textContent()).replaceAll('’', "'"),
+            text: (await letterText.textContent()).replace('I’m', "I'm"),
             source: (await bundledLabel.isVisible()) ? 'bundled' : 'server',
             reaction: null,
             isFlagged: false,
