@@ -80,6 +80,9 @@ async function addImportedNotes(context, fileNotes) {
  */
 export async function importNotes(context) {
     const { files, logger } = context.services;
+    if (!(await unlockHistory(context))) {
+        return { result: 'cancelled' };
+    }
     try {
         const { result, bytes } = await files.pickFile({ maxByteCount: MAX_BACKUP_BYTE_COUNT });
         if (result === 'tooLarge') {

@@ -1,4 +1,5 @@
-import { changeTimes, getTimesError } from '../domain/gate_schedule';
+import { getTimesError } from '../domain/gate_schedule';
+import { getChangedSchedule } from '../domain/time_change';
 import { updateProfile } from './persistence';
 import { reconcileShield, updateGate, voidRevokedSelection } from './shield';
 
@@ -51,10 +52,10 @@ export async function saveGateTimes(context, { morningTime, nightTime }) {
     if (errorMessage) {
         return errorMessage;
     }
-    await updateGate(context, (gate, { now }) => {
-        const fixedCycle = gate.lockedCycle ?? gate.nextCycle;
-        return { ...gate, schedule: changeTimes(gate.schedule, times, { fixedCycle, now }) };
-    });
+    await updateGate(context, (gate, { now }) => ({
+        ...gate,
+        schedule: getChangedSchedule(gate, times, now),
+    }));
     return null;
 }
 

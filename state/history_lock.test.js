@@ -50,3 +50,12 @@ test.each(['exportNotes', 'deleteAllData'])('%s needs authentication', async (ac
 
     expect(await actions[actionName]()).toBe('unauthenticated');
 });
+
+test('importNotes does not open the picker without authentication', async () => {
+    const { phone, actions } = await launchWithLockedHistory('cancelled');
+    const pickFile = jest.spyOn(phone.files, 'pickFile');
+
+    await actions.importNotes();
+
+    expect(pickFile).not.toHaveBeenCalled();
+});

@@ -95,6 +95,8 @@ export function announceSubmittedNote(context, noteId) {
     const { isConnected, sync } = context.store.getState();
     if (isPrivateNote(note)) {
         showToast(context, 'success', 'Kept private');
+    } else if (note.status === 'rejected') {
+        showToast(context, 'info', 'Saved, but not shared');
     } else if (note.status === 'queued' && !isConnected) {
         showToast(context, 'info', 'Will send when you’re online');
     } else if (note.status === 'queued' && sync.failureCount > 0) {

@@ -66,6 +66,15 @@ test('a note finished after the morning time is saved, and the morning gate appl
     });
 });
 
+test('a note that is already rejected is not announced as sent', async () => {
+    const app = await launchAtNightGate();
+    const note = await writeNightNote(app, 'the call from @someone', 'shared');
+
+    app.actions.announceSubmittedNote(note.id);
+
+    expect(app.getState().toast.message).toBe('Saved, but not shared');
+});
+
 test('a failing secure store does not keep the gate closed', async () => {
     const app = await launchAtNightGate();
     app.phone.secureStore.setFailures({ read: true, write: true });

@@ -47,7 +47,7 @@ export async function flagNote(context, noteId, reason) {
     } else if (note.source === 'bundled') {
         await flagBundledNote(context, note.sourceId);
     }
-    await updateNote(context, noteId, { isFlagged: true });
+    await updateNote(context, noteId, { isFlagged: true, isFavourite: false });
     await replaceFlaggedMorningNote(context, noteId, report);
     flushOutbox(context);
 }

@@ -81,6 +81,16 @@ test('a favourite survives a restart', async () => {
     expect((await restartApp(app)).getState().notes[0].isFavourite).toBe(true);
 });
 
+test('a flagged note stops being a favourite', async () => {
+    const { app, note } = await readServerNote();
+    await app.actions.passMorningGate('2027-01-08-morning');
+    await app.actions.toggleFavourite(note.id);
+
+    await app.actions.flagNote(note.id, 'spam');
+
+    expect(app.getState().notes[0].isFavourite).toBe(false);
+});
+
 describe('deleting a note', () => {
     test('removes it from the phone', async () => {
         const app = await launchAtNightGate();
