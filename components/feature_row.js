@@ -1,14 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../theme/layout';
 import { SPACING } from '../theme/spacing';
 import AppText from './app_text';
 import IconTile from './icon_tile';
 
 export default function FeatureRow({ iconName, tone, title, description }) {
+    const isStacked = useHasLargeText();
+
     return (
-        <View accessible style={styles.row}>
+        <View accessible style={isStacked ? styles.stack : styles.row}>
             <IconTile iconName={iconName} tone={tone} />
-            <View style={styles.texts}>
+            <View style={!isStacked && styles.rowTexts}>
                 <AppText variant="bodyStrong">{title}</AppText>
                 {description && (
                     <AppText variant="detail" color="textMuted">
@@ -21,6 +24,7 @@ export default function FeatureRow({ iconName, tone, title, description }) {
 }
 
 const styles = StyleSheet.create({
+    stack: { gap: SPACING.sm },
     row: { flexDirection: 'row', gap: SPACING.md },
-    texts: { flex: 1, justifyContent: 'center' },
+    rowTexts: { flex: 1, justifyContent: 'center' },
 });

@@ -1,14 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatPlacePhrase, getCountryCode } from '../domain/place_label';
-import { useFontScale } from '../theme/layout';
+import { useHasLargeText } from '../theme/layout';
 import { SPACING } from '../theme/spacing';
 import { FONT_FAMILIES } from '../theme/typography';
 import AppText from './app_text';
 import Postmark from './postmark';
-
-// Above this scale, the attribution needs the letter's whole width.
-const MAX_ROW_FONT_SCALE = 1.3;
 
 function getAttributionParts(origin, placeLabel) {
     const place = formatPlacePhrase(placeLabel);
@@ -27,7 +24,7 @@ function getAttributionParts(origin, placeLabel) {
 
 export default function LetterHeader({ origin, placeLabel, date }) {
     const { before, emphasis, after } = getAttributionParts(origin, placeLabel);
-    const isStacked = useFontScale() > MAX_ROW_FONT_SCALE;
+    const isStacked = useHasLargeText();
 
     return (
         <View style={isStacked ? styles.stack : styles.row}>

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE } from './typography';
 
 const MIN_REGULAR_WIDTH = 360;
+const MAX_ROW_FONT_SCALE = 1.3;
 
 /** The factor by which the phone's text size setting enlarges the app's text. */
 export function useFontScale() {
@@ -13,4 +14,9 @@ export function useFontScale() {
 export function useIsCompact() {
     const { width, fontScale } = useWindowDimensions();
     return width / fontScale < MIN_REGULAR_WIDTH;
+}
+
+/** Whether text is so enlarged that it needs the whole width, with any picture above it. */
+export function useHasLargeText() {
+    return useFontScale() > MAX_ROW_FONT_SCALE;
 }
