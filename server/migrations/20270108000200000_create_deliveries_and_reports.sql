@@ -35,7 +35,7 @@ CREATE TABLE reports (
     FOREIGN KEY (note_id, reader_id) REFERENCES deliveries ON DELETE CASCADE
 );
 
-CREATE INDEX reports_unresolved_index ON reports (reader_id) WHERE resolved_at IS NULL;
+CREATE INDEX reports_reader_index ON reports (reader_id);
 
 CREATE TABLE decisions (
     id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
