@@ -21,8 +21,18 @@ function disableCaching(request, response, next) {
     next();
 }
 
-/** Creates the Express app. It opens no port or connection of its own. */
-export function createApp({ config, database, logger, moderateNote, placeLabels }) {
+/**
+ * Creates the Express app. It opens no port or connection of its own. With `validateResponses`, a
+ * response that does not match openapi.yaml becomes a 500.
+ */
+export function createApp({
+    config,
+    database,
+    logger,
+    moderateNote,
+    placeLabels,
+    validateResponses,
+}) {
     const app = express();
     app.set('trust proxy', config.trustProxyHops);
     app.disable('etag');
@@ -33,7 +43,7 @@ export function createApp({ config, database, logger, moderateNote, placeLabels 
     app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Retry-After'] }));
     app.use(createRequestLimiter(config.requestsPerIpPerMinute));
     app.use('/admin', createAdminAuthentication(config.adminToken));
-    app.use(createRequestValidator());
+    app.use(createRequestValidator({ validateResponses }));
 
     const dependencies = {
         config,

@@ -110,11 +110,11 @@ test('three parallel reports withdraw the note', async () => {
 });
 
 test('parallel deletions of writers who have read each other do not deadlock', async () => {
-    const users = await createConnectedUsers(12);
+    const users = await createConnectedUsers(24);
 
     const responses = await Promise.all(users.map(({ client }) => client.deleteWriter()));
 
-    assert.deepEqual(countByStatus(responses), { 204: 12 });
+    assert.deepEqual(countByStatus(responses), { 204: 24 });
 });
 
 test('deletions and bans that race with deliveries and reports do not deadlock', async () => {

@@ -6,7 +6,7 @@ import { assertApiError } from '../support/assertions.js';
 import { dumpAllRows } from '../support/database_state.js';
 import { setUpTestFile } from '../support/test_api.js';
 
-const { api, testDatabase } = await setUpTestFile();
+const { api, testDatabase, startCustomApi } = await setUpTestFile();
 
 test('an ordinary note answers pending with no reason', async () => {
     await api
@@ -109,3 +109,10 @@ for (const placeLabel of ['Call me on 07700 900123', 'lisbon, portugal', 'Lisbon
         assertApiError(response, 400, 'invalid_place_label');
     });
 }
+
+test('response validation fails on a moderationReason outside openapi.yaml', async (context) => {
+    const moderateNote = () => ({ decision: 'hold', reason: 'undocumented' });
+    const customApi = await startCustomApi(context, { dependencies: { moderateNote } });
+
+    assertApiError(await customApi.createClient().createNote(), 500, 'internal_error');
+});

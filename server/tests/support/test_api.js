@@ -1,13 +1,10 @@
 import { after, beforeEach } from 'node:test';
-import express from 'express';
-import OpenApiValidator from 'express-openapi-validator';
 import supertest from 'supertest';
 import { createApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
 import { createDatabase } from '../../src/database.js';
 import { startHttpServer, stopHttpServer } from '../../src/http_server.js';
 import { createLogger } from '../../src/logger.js';
-import { OPENAPI_PATH } from '../../src/middleware/request_validator.js';
 import { moderateNote } from '../../src/moderation/moderate_note.js';
 import { loadPlaceLabels } from '../../src/place_labels.js';
 import { createAdminClient, createWriterClient, generateSecret } from './api_clients.js';
@@ -22,19 +19,6 @@ const TEST_POOL_OPTIONS = {
 };
 
 const placeLabels = await loadPlaceLabels();
-
-/** Wraps the app so that a response that does not match openapi.yaml becomes a 500. */
-function addResponseValidation(app) {
-    const responseValidator = OpenApiValidator.middleware({
-        apiSpec: OPENAPI_PATH,
-        validateResponses: true,
-        validateRequests: false,
-        validateSecurity: false,
-        ignoreUndocumented: true,
-        fileUploader: false,
-    });
-    return express().use(responseValidator, app);
-}
 
 /** Starts the app on a loopback port. An `environment` value of undefined unsets the variable. */
 async function startApi(testDatabase, { environment, poolOptions, dependencies } = {}) {
@@ -53,8 +37,16 @@ async function startApi(testDatabase, { environment, poolOptions, dependencies }
         logger,
         poolOptions: { ...TEST_POOL_OPTIONS, ...poolOptions },
     });
-    const app = createApp({ config, database, logger, moderateNote, placeLabels, ...dependencies });
-    const server = await startHttpServer(addResponseValidation(app), config);
+    const app = createApp({
+        config,
+        database,
+        logger,
+        moderateNote,
+        placeLabels,
+        validateResponses: true,
+        ...dependencies,
+    });
+    const server = await startHttpServer(app, config);
     const baseUrl = `http://${config.host}:${server.address().port}`;
 
     return {
