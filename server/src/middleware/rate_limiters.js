@@ -1,10 +1,9 @@
 import { HOUR, MINUTE, rateLimit } from 'express-rate-limit';
 import { ApiError } from '../errors.js';
 
-function createIpLimiter({ windowMs, limit, code, message }) {
+function createIpLimiter({ code, message, ...options }) {
     return rateLimit({
-        windowMs,
-        limit,
+        ...options,
         standardHeaders: 'draft-7',
         legacyHeaders: false,
         handler: (request, response, next) => next(new ApiError(code, message)),
@@ -20,10 +19,11 @@ export function createRequestLimiter(limit) {
     });
 }
 
-export function createRegistrationLimiter(limit) {
+export function createRegistrationLimiter(limit, { skip }) {
     return createIpLimiter({
         windowMs: HOUR,
         limit,
+        skip,
         code: 'registration_limit_reached',
         message: `An address may register ${limit} writers an hour`,
     });

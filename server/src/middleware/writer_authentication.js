@@ -1,4 +1,3 @@
-import { promisify } from 'node:util';
 import { ApiError } from '../errors.js';
 import { findSecretHash, registerWriter } from '../queries/writers.js';
 import { hashSecret, matchesSecretHash } from '../secrets.js';
@@ -26,35 +25,40 @@ function verifySecret(secret, secretHash) {
     }
 }
 
-/** Creates two middleware functions that set `response.locals.writerId` for a verified writer. */
-export function createWriterAuthentication({ config, database }) {
-    const enforceRegistrationLimit = promisify(
-        createRegistrationLimiter(config.registrationsPerIpPerHour),
-    );
+function isWriterVerified(request, response) {
+    return response.locals.writerId !== undefined;
+}
 
-    return {
-        /** Registers an unknown writer. */
-        async authenticateWriter(request, response, next) {
-            const { writerId, secret } = readCredentials(request);
-            let secretHash = await findSecretHash(database, writerId);
-            if (!secretHash) {
-                await enforceRegistrationLimit(request, response);
-                secretHash = await registerWriter(database, writerId, hashSecret(secret));
-            }
+/**
+ * Creates the middleware that sets `response.locals.writerId`. `authenticateWriter` registers an
+ * unknown writer; `authenticateWriterIfRegistered` leaves `writerId` undefined instead.
+ */
+export function createWriterAuthentication({ config, database }) {
+    async function authenticateWriterIfRegistered(request, response, next) {
+        const { writerId, secret } = readCredentials(request);
+        const secretHash = await findSecretHash(database, writerId);
+        if (secretHash) {
             verifySecret(secret, secretHash);
             response.locals.writerId = writerId;
-            next();
-        },
+        }
+        next();
+    }
 
-        /** Leaves an unknown writer unregistered and `writerId` undefined. */
-        async authenticateWriterIfRegistered(request, response, next) {
+    async function registerUnknownWriter(request, response, next) {
+        if (!isWriterVerified(request, response)) {
             const { writerId, secret } = readCredentials(request);
-            const secretHash = await findSecretHash(database, writerId);
-            if (secretHash) {
-                verifySecret(secret, secretHash);
-                response.locals.writerId = writerId;
-            }
-            next();
-        },
+            verifySecret(secret, await registerWriter(database, writerId, hashSecret(secret)));
+            response.locals.writerId = writerId;
+        }
+        next();
+    }
+
+    return {
+        authenticateWriterIfRegistered,
+        authenticateWriter: [
+            authenticateWriterIfRegistered,
+            createRegistrationLimiter(config.registrationsPerIpPerHour, { skip: isWriterVerified }),
+            registerUnknownWriter,
+        ],
     };
 }
