@@ -19,7 +19,7 @@ export default function TimesScreen() {
     return (
         <EditorScreen
             title="Gate times"
-            description="The gate that’s locked or coming next keeps its time, so a change never skips it."
+            description="The gate that’s locked or next keeps its time."
             saveLabel="Save times"
             hasChanges={!shallow(times, savedTimes)}
             isValid={isValid}
