@@ -94,12 +94,14 @@ export function deleteNote(database, { id, writerId, dailyLimit }) {
 
 /** Clears `is_recent` on up to `batchSize` approved notes older than 30 days; returns the count. */
 export async function clearExpiredRecentFlags(database, batchSize) {
-    // SKIP LOCKED: the statement never waits, so it cannot deadlock or block another process's run.
+    // The ORDER BY makes PostgreSQL use notes_selection_index instead of scanning the table. With
+    // SKIP LOCKED the statement never waits, so it cannot deadlock.
     const { rowCount } = await database.query(
         `UPDATE notes SET is_recent = false
         WHERE id = ANY (ARRAY(
             SELECT id FROM notes
             WHERE status = 'approved' AND is_recent AND created_at < now() - interval '30 days'
+            ORDER BY delivered_count, created_at
             LIMIT $1
             FOR NO KEY UPDATE SKIP LOCKED
         ))`,
