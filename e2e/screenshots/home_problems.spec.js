@@ -4,7 +4,7 @@ import { captureHome } from '../support/home';
 
 test('subscription problems', async ({ openPhone }) => {
     const phone = await openPhone({ isSetUp: true, isSubscribed: false });
-    await captureHome(phone, 'not_subscribed', 'Your gates are ready');
+    await captureHome(phone, 'not_subscribed', 'Ready to begin');
 
     await phone.callFake('billing', 'startSubscription');
     await phone.advanceTime(0);

@@ -105,9 +105,10 @@ describe('subscription problems', () => {
         expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
     });
 
-    test('a subscription that lasts until before the next gate is ending, not ended', async () => {
+    test('a subscription that will expire before the next gate is ending, not ended', async () => {
         const phone = await renderHome();
 
+        // It expires at 06:30, and the user returns at 06:10.
         await leaveAndReturn(phone, () => {
             phone.clock.setTime('2027-01-08T06:30');
             phone.billing.expireSubscription();

@@ -17,6 +17,7 @@ test('a note that was shared offline is reported as not sent', async () => {
 
 test('the unsaved changes notice disappears after a successful retry', async () => {
     const phone = await renderHome();
+    // A return to the foreground checks the subscription and stores the result.
     await leaveAndReturn(phone, () => phone.keyValueStore.setFailures({ write: true }));
     phone.keyValueStore.setFailures({});
 

@@ -3,8 +3,8 @@ import { getPermissionProblem } from '../../components/app_selection_messages';
 const NOT_SUBSCRIBED = {
     iconName: 'email-outline',
     overline: 'Not locking yet',
-    title: 'Your gates are ready',
-    message: 'Subscribe to turn them on',
+    title: 'Ready to begin',
+    message: 'Subscribe to turn on your gates',
     actionLabel: 'See the subscription',
 };
 
