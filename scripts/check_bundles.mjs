@@ -54,7 +54,8 @@ async function findBundleProblems(platform, bundlePath) {
     return problems;
 }
 
-const outputDirectory = await mkdtemp(path.join(tmpdir(), 'dawnpost-bundles-'));
+const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'dawnpost-bundles-'));
+const outputDirectory = path.join(temporaryDirectory, 'export');
 try {
     runExpoExport(
         [
@@ -64,7 +65,8 @@ try {
             '--output-dir',
             outputDirectory,
         ],
-        { EXPO_PUBLIC_API_URL: 'https://api.dawnpost.example' },
+        // Metro caches inlined variables under TMPDIR, and a real release must not reuse this URL.
+        { EXPO_PUBLIC_API_URL: 'https://api.dawnpost.example', TMPDIR: temporaryDirectory },
     );
     const metadata = JSON.parse(
         await readFile(path.join(outputDirectory, 'metadata.json'), 'utf8'),
@@ -77,5 +79,5 @@ try {
         }
     }
 } finally {
-    await rm(outputDirectory, { recursive: true, force: true });
+    await rm(temporaryDirectory, { recursive: true, force: true });
 }

@@ -60,15 +60,19 @@ export function createSimulator({ apiUrl }) {
         }
     }
 
-    /** For a change that happens while the user is elsewhere, and that the app sees on return. */
+    /**
+     * For a change that happens while the user is elsewhere, and that the app sees on return.
+     * A development build has the real appState, so there the app restarts instead.
+     */
     function changeInBackground(applyChange) {
         const { fakes } = store.getState();
-        if (!fakes.appState) {
-            return changeWhileClosed(() => applyChange(fakes));
+        if (fakes.appState) {
+            fakes.appState.setStatus('background');
+            applyChange(fakes);
+            fakes.appState.setStatus('active');
+        } else {
+            changeWhileClosed(() => applyChange(fakes));
         }
-        fakes.appState.setStatus('background');
-        applyChange(fakes);
-        return fakes.appState.setStatus('active');
     }
 
     function advanceTime(durationMs) {
@@ -110,6 +114,7 @@ export function createSimulator({ apiUrl }) {
         resetPhone,
         openSampleApp: () => setSampleAppOpen(true),
         closeSampleApp: () => setSampleAppOpen(false),
+        // Unlike services.appBlocker, fakes.appBlocker picks apps without showing a picker.
         completeSetup: (place) =>
             changeWhileClosed(({ services, fakes }) =>
                 completeSetup({ ...services, ...fakes }, place),
