@@ -11,3 +11,9 @@ test('applyStarter replaces an unfinished starter', () => {
 test('applyStarter keeps text that the user typed', () => {
     expect(applyStarter('hot tea.', 'the memory of')).toBe('hot tea, and the memory of ');
 });
+
+test('applyStarter replaces an unfinished starter that follows typed text', () => {
+    expect(applyStarter('hot tea, and getting through ', 'the memory of')).toBe(
+        'hot tea, and the memory of ',
+    );
+});

@@ -5,9 +5,11 @@ export const MAX_NOTE_LENGTH = 240;
 const MIN_BODY_LENGTH = 5;
 
 const LINE_BREAKS = /[\t\n\v\f\r\u0085\u2028\u2029]+/g;
-const CONTROL_CHARACTERS_AND_LONE_SURROGATES = /[\p{Cc}\p{Cs}]/gu;
+/** Control characters, lone surrogates, and U+FFFC, which dictation and rich text leave behind. */
+const NON_TEXT_CHARACTERS = /[\p{Cc}\p{Cs}\ufffc]/gu;
 const INVISIBLE_CHARACTERS = /[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu;
-const REPEATED_PREFIX = /^(?:i(?:['’‘`]?m|\s+am)\s+grateful\s+for\b[\s:,.…]*)+/i;
+const LEADING_SPACES_AND_FORMAT_CHARACTERS = /^[\s\p{Cf}]+/u;
+const REPEATED_PREFIX = /^(?:i(?:['’‘ʼ´`]?m|\s+am)\s+grateful\s+for\b[\s:,.…]*)+/i;
 
 /** A flag, or a code point with its marks, skin tone, tags and joined emoji. Hermes has no Intl.Segmenter. */
 const GRAPHEME =
@@ -26,9 +28,9 @@ function countVisibleCharacters(text) {
 function normaliseBody(body) {
     return body
         .replace(LINE_BREAKS, ' ')
-        .replace(CONTROL_CHARACTERS_AND_LONE_SURROGATES, '')
+        .replace(NON_TEXT_CHARACTERS, '')
         .normalize('NFC')
-        .trimStart()
+        .replace(LEADING_SPACES_AND_FORMAT_CHARACTERS, '')
         .replace(REPEATED_PREFIX, '');
 }
 

@@ -11,6 +11,9 @@ describe('composeNoteText', () => {
         ['a repeated prefix with a curly apostrophe', 'I’m grateful for warm soup'],
         ['a repeated prefix without an apostrophe', 'im grateful for warm soup'],
         ['a spelled-out prefix with an ellipsis', 'I am grateful for… warm soup'],
+        ['a repeated prefix with an acute accent', 'I´m grateful for warm soup'],
+        ['a pasted prefix after a direction mark', "\u200eI'm grateful for warm soup"],
+        ['the placeholder that dictation leaves', 'warm soup\ufffc'],
         ['line breaks', 'warm\r\n\r\nsoup'],
         ['a NUL and a lone surrogate', 'warm\u0000 soup\ud83d'],
     ])('gives the clean text for %s', (description, body) => {
