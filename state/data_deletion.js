@@ -5,10 +5,13 @@ import { requestCurrentGate } from './lifecycle';
 import { updateGate } from './shield';
 import { flushOutbox } from './sync';
 
-/** @returns the gate state of a fresh install. The subscription belongs to the store and stays. */
-async function eraseLocalData(context, { entitlement }) {
+/**
+ * @returns the gate state of a fresh install. It keeps `entitlement`, because the subscription
+ * continues, and `passedShieldId`, so that a shield whose removal failed needs no second gate.
+ */
+async function eraseLocalData(context, { entitlement, passedShieldId }) {
     const { services, storage, store, writeQueue } = context;
-    const gate = { ...INITIAL_GATE, entitlement };
+    const gate = { ...INITIAL_GATE, entitlement, passedShieldId };
     await services.files.deleteSharedFiles();
     await context.runHistoryTask(() =>
         writeQueue.runErasure(async () => {

@@ -1,4 +1,6 @@
 import {
+    delayUploads,
+    launchAtMorningGate,
     launchAtNightGate,
     launchSetUpApp,
     restartApp,
@@ -48,10 +50,7 @@ test('the scheduled lock and the selection are cleared', async () => {
 
 test('an upload in flight does not outlive the deletion', async () => {
     const app = await launchAtNightGate();
-    app.phone.server.setInterceptor(async (request, handleRequest) => {
-        await new Promise((resolve) => setTimeout(resolve, request.method === 'POST' ? 3000 : 0));
-        return handleRequest(request);
-    });
+    delayUploads(app, 3000);
     await writeNightNote(app, 'warm soup', 'shared');
 
     await app.actions.deleteAllData();
@@ -72,4 +71,18 @@ test('a failed erasure is reported', async () => {
     phone.keyValueStore.setFailures({ write: true });
 
     expect(await actions.deleteAllData()).toBe('failed');
+});
+
+test('deletion succeeds while the removal of a passed shield is pending', async () => {
+    const { phone, actions } = await launchAtMorningGate();
+    phone.appBlocker.setMethodFailing('removeShield');
+    await actions.passMorningGate('2027-01-08-morning');
+
+    expect(await actions.deleteAllData()).toBe('success');
+});
+
+test('the reminders are cancelled', async () => {
+    const { phone } = await deleteAllOffline();
+
+    expect(phone.notifier.getReminders()).toEqual([]);
 });

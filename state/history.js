@@ -19,7 +19,6 @@ async function readMonths({ storage, store }, chooseMonths) {
     store.setState({
         notes: months.length > 0 ? mergeNotes(notes, partitions.flat()) : notes,
         unloadedMonths: unloadedMonths.filter((month) => !months.includes(month)),
-        historyStatus: 'ready',
     });
 }
 
@@ -30,18 +29,24 @@ async function loadMonths(context, chooseMonths) {
         return true;
     } catch (error) {
         context.services.logger.logError('Reading history partitions failed', error);
-        context.store.setState({ historyStatus: 'failed' });
         return false;
     }
 }
 
+/** Only reads for the history list set `historyStatus`, so that no other read hides a failure. */
+async function loadListedMonths(context, chooseMonths) {
+    const isLoaded = await loadMonths(context, chooseMonths);
+    context.store.setState({ historyStatus: isLoaded ? 'ready' : 'failed' });
+    return isLoaded;
+}
+
 export function loadHistoryPage(context) {
-    return loadMonths(context, (months) => months.slice(0, MONTHS_PER_PAGE));
+    return loadListedMonths(context, (months) => months.slice(0, MONTHS_PER_PAGE));
 }
 
 /** Search, the favourites filter, export and import need every note. */
 export function loadAllHistory(context) {
-    return loadMonths(context, (months) => months);
+    return loadListedMonths(context, (months) => months);
 }
 
 export function loadDates(context, dates) {
@@ -67,12 +72,10 @@ export function findNote({ store }, noteId) {
 export function saveNote(context, note) {
     const { store, storage } = context;
     const { notes } = store.getState();
-    const noteIndex = notes.findIndex(({ id }) => id === note.id);
     store.setState({
-        notes:
-            noteIndex === -1
-                ? mergeNotes(notes, [note])
-                : notes.map((other, index) => (index === noteIndex ? note : other)),
+        notes: findNote(context, note.id)
+            ? notes.map((other) => (other.id === note.id ? note : other))
+            : mergeNotes(notes, [note]),
     });
     return persistChange(context, `note:${note.id}`, () => storage.saveNotes([note]));
 }

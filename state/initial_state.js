@@ -3,7 +3,7 @@ import { INITIAL_REACH } from '../domain/reach';
 
 export const EMPTY_DRAFT = {
     body: '',
-    /** `{ cycleId, note }` from Submit until the note is in its partition. */
+    /** `{ cycleId, note }` from Submit until the note and its outbox entry are stored. */
     submission: null,
 };
 

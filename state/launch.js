@@ -1,9 +1,9 @@
+import { readBlockerStatus } from './blocker';
 import { loadHistoryPage, loadLookingBack } from './history';
 import { loadDraft, recoverSubmission } from './night_gate';
 import { refreshStats } from './note_stats';
 import { updateProfile } from './persistence';
 import { reconcileLoadedGate } from './plain_gate';
-import { readBlockerStatus } from './shield';
 import { refreshEntitlement } from './subscription';
 import { flushOutbox } from './sync';
 import { runWithTimeout } from './timeout';

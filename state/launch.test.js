@@ -55,6 +55,20 @@ test('a plain gate counts for the locked cycle once storage recovers', async () 
     expect(phone.appBlocker.isAppBlocked()).toBe(false);
 });
 
+test('the plain gate keeps the gate time when only the removal had failed', async () => {
+    const { phone, actions } = await launchAtMorningGate();
+    phone.appBlocker.setMethodFailing('removeShield');
+    await actions.passPlainGate();
+    phone.appBlocker.setMethodFailing('removeShield', false);
+
+    await actions.passPlainGate();
+
+    expect(phone.appBlocker.getNativeState()).toMatchObject({
+        shieldId: null,
+        lockAt: '2027-01-08T21:30:00.000Z',
+    });
+});
+
 test('a shield leads to a gate when the local store is lost', async () => {
     const app = await launchAtMorningGate();
     app.phone.keyValueStore.items.clear();

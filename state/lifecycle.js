@@ -1,10 +1,11 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { readBlockerStatus } from './blocker';
 import { loadLookingBack } from './history';
 import { refreshFromServer } from './launch';
 import { retryUnsavedChanges } from './persistence';
-import { readBlockerStatus, reconcileShield } from './shield';
+import { reconcileShield } from './shield';
 import { flushOutboxIfRetryIsDue } from './sync';
 
 /** Polling follows clock changes and sleep, which a timer set for the gate time would miss. */

@@ -8,37 +8,44 @@ import { readOptionalDocument, saveDocument, updateProfile } from './persistence
 const NOTE_TIMEOUT_MS = 4000;
 const MAX_SERVER_REPLACEMENT_COUNT = 3;
 
-async function fetchNote(context, request) {
-    try {
-        return await callApi(context, NOTE_TIMEOUT_MS, request);
-    } catch (error) {
-        context.services.logger.logError('Fetching the morning note failed', error);
-        return null;
-    }
+function createBundledNote({ services, store }) {
+    const bundledNote = chooseBundledNote(store.getState().profile.bundledNoteHistory);
+    return createReadNote(bundledNote, 'bundled', services.clock.getNow());
 }
 
-/** @returns the note that `request` yields in time, or else a bundled note. It never rejects. */
-async function obtainNote(context, request) {
+/** @returns the note that `sendRequest` yields in time, or else a bundled note. It never rejects. */
+async function fetchNote(context, sendRequest) {
     const { services, store } = context;
-    const canRequest = request !== null && store.getState().isConnected;
-    const serverNote = canRequest ? await fetchNote(context, request) : null;
-    const now = services.clock.getNow();
+    if (!store.getState().isConnected) {
+        return createBundledNote(context);
+    }
+    const serverNote = await callApi(context, NOTE_TIMEOUT_MS, sendRequest).catch((error) => {
+        services.logger.logError('Fetching the morning note failed', error);
+        return null;
+    });
     return serverNote
-        ? createReadNote(serverNote, 'server', now)
-        : createReadNote(
-              chooseBundledNote(store.getState().profile.bundledNoteHistory),
-              'bundled',
-              now,
-          );
+        ? createReadNote(serverNote, 'server', services.clock.getNow())
+        : createBundledNote(context);
 }
 
-/** Sends unsent reports first, so that the server knows every blocked writer. */
-async function requestNextNote(context, caller, cycleId) {
-    const reports = context.store.getState().outbox.filter((entry) => entry.type === 'report');
-    for (const report of reports) {
-        await sendOutboxEntry(context, caller, report);
+/** Precedes every request for a note, so that the server knows every blocked writer. */
+async function sendQueuedReports(context, caller, excludedReport = null) {
+    for (const entry of context.store.getState().outbox) {
+        if (entry.type === 'report' && entry !== excludedReport) {
+            await sendOutboxEntry(context, caller, entry);
+        }
     }
+}
+
+async function requestNextNote(context, caller, cycleId) {
+    await sendQueuedReports(context, caller);
     return context.services.apiClient.getNextNote(caller, cycleId);
+}
+
+async function requestReplacement(context, caller, report) {
+    await sendQueuedReports(context, caller, report);
+    const response = await sendOutboxEntry(context, caller, report, { includeReplacement: true });
+    return response?.replacement;
 }
 
 /** Sets `morningGate` for this cycle: the note stored with it, or a new one. */
@@ -48,22 +55,21 @@ export function prepareMorningGate(context, cycleId) {
         const storedGate =
             store.getState().morningGate ?? (await readOptionalDocument(context, 'morningGate'));
         if (storedGate?.cycleId !== cycleId) {
-            const note = await obtainNote(context, (caller) =>
+            const note = await fetchNote(context, (caller) =>
                 requestNextNote(context, caller, cycleId),
             );
             await saveDocument(context, 'morningGate', { cycleId, note, replacementCount: 0 });
         } else if (storedGate.note.isFlagged) {
             // The app stopped between a flag and its replacement.
-            await saveReplacement(context, storedGate, null);
+            await saveReplacement(context, storedGate, createBundledNote(context));
         } else {
             store.setState({ morningGate: storedGate });
         }
     });
 }
 
-async function saveReplacement(context, { cycleId, replacementCount }, request) {
-    const note = await obtainNote(context, request);
-    await saveDocument(context, 'morningGate', {
+function saveReplacement(context, { cycleId, replacementCount }, note) {
+    return saveDocument(context, 'morningGate', {
         cycleId,
         note,
         replacementCount: replacementCount + 1,
@@ -92,27 +98,23 @@ export async function recordMorningNoteAsRead(context) {
  * @param report The outbox entry to send for a replacement, or null for a bundled note.
  */
 export function replaceFlaggedMorningNote(context, noteId, report) {
-    async function requestReplacement(caller) {
-        const response = await sendOutboxEntry(context, caller, report, {
-            includeReplacement: true,
-        });
-        return response?.replacement;
-    }
-
     return context.runMorningTask(async () => {
         const { morningGate, gate } = context.store.getState();
-        if (
-            morningGate?.note.id !== noteId ||
-            morningGate.cycleId === gate.passedCycleId ||
-            !gate.lockedCycle
-        ) {
+        const isNoteOfUnpassedGate =
+            morningGate?.note.id === noteId &&
+            morningGate.cycleId !== gate.passedCycleId &&
+            gate.lockedCycle !== null;
+        if (!isNoteOfUnpassedGate) {
             return;
         }
         await saveDocument(context, 'morningGate', {
             ...morningGate,
             note: { ...morningGate.note, isFlagged: true },
         });
-        const canAskServer = report && morningGate.replacementCount < MAX_SERVER_REPLACEMENT_COUNT;
-        await saveReplacement(context, morningGate, canAskServer ? requestReplacement : null);
+        const canRequest = report && morningGate.replacementCount < MAX_SERVER_REPLACEMENT_COUNT;
+        const note = canRequest
+            ? await fetchNote(context, (caller) => requestReplacement(context, caller, report))
+            : createBundledNote(context);
+        await saveReplacement(context, morningGate, note);
     });
 }

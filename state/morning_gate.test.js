@@ -96,6 +96,23 @@ test('replacements after the third are bundled notes', async () => {
     expect(sources).toEqual(['server', 'server', 'server', 'bundled']);
 });
 
+test('a replacement never comes from a writer whose report is still unsent', async () => {
+    const app = await launchAtMorningGate();
+    const { server } = app.phone;
+    server.addApprovedNote({ text: "I'm grateful for spam one", writerId: 'flagged-writer' });
+    server.addApprovedNote({ text: "I'm grateful for the sunrise" });
+    server.addApprovedNote({ text: "I'm grateful for spam two", writerId: 'flagged-writer' });
+    const earlierNote = await openEnvelope(app);
+    await moveClockTo(app, '2027-01-09T07:00');
+    await openEnvelope(app);
+    server.setInterceptor(() => new Response('', { status: 503 }));
+    await app.actions.flagNote(earlierNote.id, 'spam');
+    await flushPromises();
+    server.setInterceptor(null);
+
+    expect((await flagGateNote(app)).text).not.toContain('spam');
+});
+
 describe('a flag while offline', () => {
     async function flagOffline() {
         const app = await launchWithServerNotes(2);

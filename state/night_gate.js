@@ -17,9 +17,13 @@ export async function loadDraft(context) {
 }
 
 /** Takes the field's new value, limits it to the note length and saves it. */
-export function editDraft(context, nextBody) {
-    const { draft } = context.store.getState();
-    return saveDocument(context, 'draft', { ...draft, body: limitBodyEdit(draft.body, nextBody) });
+export async function editDraft(context, nextBody) {
+    const { draft, isSubmittingNote } = context.store.getState();
+    // Dismissing the keyboard on Submit can commit an autocorrection of the submitted text.
+    if (isSubmittingNote) {
+        return;
+    }
+    await saveDocument(context, 'draft', { ...draft, body: limitBodyEdit(draft.body, nextBody) });
 }
 
 function createNoteFromDraft({ store, services }, cycleId) {
@@ -36,14 +40,22 @@ function createNoteFromDraft({ store, services }, cycleId) {
     return createWrittenNote(fields, services.clock.getNow());
 }
 
-/** Moves a submitted note into the history and the outbox. Repeating it changes nothing. */
+/** @returns whether the note, and the outbox entry of a queued one, reached storage. */
+async function saveSubmittedNote(context, note) {
+    const isNoteSaved = await saveNote(context, note);
+    if (note.status !== 'queued') {
+        return isNoteSaved;
+    }
+    await updateProfile(context, { hasSharedNote: true });
+    const upload = { type: 'upload', noteId: note.id, date: note.date };
+    const isUploadSaved = await enqueueRequest(context, upload);
+    return isNoteSaved && isUploadSaved;
+}
+
+/** Moves a submitted note into the history and the outbox. It is idempotent. */
 async function completeSubmission(context, submission) {
     const note = findNote(context, submission.note.id) ?? submission.note;
-    const isSaved = await saveNote(context, note);
-    if (note.status === 'queued') {
-        await updateProfile(context, { hasSharedNote: true });
-        await enqueueRequest(context, { type: 'upload', noteId: note.id, date: note.date });
-    }
+    const isSaved = await saveSubmittedNote(context, note);
     const { body } = context.store.getState().draft;
     await saveDocument(context, 'draft', {
         body: composeNoteText(body) === note.text ? '' : body,

@@ -1,9 +1,12 @@
+import { inspect } from 'node:util';
+
 import { startAppProcess } from '../tests/support/app_process';
 import {
     launchAtNightGate,
     launchHeadlessApp,
     moveClockTo,
     restartApp,
+    setConnected,
     writeNightNote,
 } from '../tests/support/headless_app';
 import { flushPromises } from '../tests/support/timers';
@@ -12,6 +15,16 @@ import { selectIsLocked } from './selectors';
 const CYCLE_ID = '2027-01-08-night';
 /** More steps than a submission and its upload have. */
 const CRASH_STEP_INDEXES = Array.from({ length: 14 }, (_, index) => index);
+
+function failWritesOfKey({ phone }, failingKey) {
+    const { multiSet } = phone.keyValueStore;
+    return jest.spyOn(phone.keyValueStore, 'multiSet').mockImplementation(async (entries) => {
+        if (entries.some(([key]) => key === failingKey)) {
+            throw new Error(`Simulated write failure for key ${failingKey}`);
+        }
+        await multiSet(entries);
+    });
+}
 
 test('the draft survives a restart', async () => {
     const app = await launchAtNightGate();
@@ -27,6 +40,23 @@ test('a submission clears the draft', async () => {
     await writeNightNote(app, 'warm soup');
 
     expect((await restartApp(app)).getState().draft).toEqual({ body: '', submission: null });
+});
+
+test('an autocorrection that arrives during a submission does not stay as a draft', async () => {
+    const { actions, getState } = await launchAtNightGate();
+    await actions.editDraft('warm suop');
+
+    await Promise.all([actions.submitNightNote(CYCLE_ID), actions.editDraft('warm soup')]);
+
+    expect(getState().draft.body).toBe('');
+});
+
+test('the chosen visibility survives a restart', async () => {
+    const app = await launchAtNightGate();
+
+    await writeNightNote(app, 'warm soup', 'shared');
+
+    expect((await restartApp(app)).getState().profile.visibility).toBe('shared');
 });
 
 test('a draft that is too short keeps the shield', async () => {
@@ -95,6 +125,27 @@ test('a note that could not be written is saved by a retry', async () => {
     expect((await restartApp(app)).getState().notes).toMatchObject([
         { text: "I'm grateful for warm soup" },
     ]);
+});
+
+test('a failed write logs no note text', async () => {
+    const app = await launchAtNightGate();
+    app.phone.keyValueStore.setFailures({ write: true });
+
+    await writeNightNote(app, 'warm soup');
+
+    expect(inspect(app.phone.logger.entries)).not.toContain('warm soup');
+});
+
+test('a shared note whose outbox entry could not be written is sent after a restart', async () => {
+    const app = await launchAtNightGate();
+    const failure = failWritesOfKey(app, 'dawnpost:outbox');
+    await setConnected(app, false);
+    await writeNightNote(app, 'warm soup', 'shared');
+    failure.mockRestore();
+
+    await setConnected(await restartApp(app), true);
+
+    expect(app.phone.server.getNotes()).toHaveLength(1);
 });
 
 test.each(CRASH_STEP_INDEXES)(

@@ -1,4 +1,5 @@
 import {
+    delayUploads,
     launchAtMorningGate,
     launchAtNightGate,
     moveClockTo,
@@ -8,7 +9,6 @@ import {
     writeNightNote,
 } from '../tests/support/headless_app';
 import { advanceTimers, flushPromises } from '../tests/support/timers';
-import { selectReachedCount } from './selectors';
 
 async function readServerNote() {
     const app = await launchAtMorningGate();
@@ -100,6 +100,17 @@ describe('deleting a note', () => {
         expect((await restartApp(app)).getState().notes).toEqual([]);
     });
 
+    test('during its upload leaves no copy on the phone or the server', async () => {
+        const app = await launchAtNightGate();
+        delayUploads(app, 3000);
+
+        await app.actions.deleteNote((await writeNightNote(app, 'warm soup', 'shared')).id);
+        await advanceTimers(3000);
+
+        expect((await restartApp(app)).getState().notes).toEqual([]);
+        expect(app.phone.server.getNotes()).toMatchObject([{ text: null }]);
+    });
+
     test('that is private sends no request', async () => {
         const app = await launchAtNightGate();
 
@@ -118,31 +129,5 @@ describe('deleting a note', () => {
 
         const methods = app.phone.server.requests.map((request) => request.method);
         expect(methods.filter((method) => method !== 'GET')).toEqual(['DELETE']);
-    });
-});
-
-describe('"Reached this week"', () => {
-    async function reachOneReaderAndDisconnect() {
-        const app = await launchAtNightGate();
-        await writeNightNote(app, 'warm soup', 'shared');
-        app.phone.server.addReaction('smile');
-        await app.actions.refreshFromServer();
-        await setConnected(app, false);
-        return app;
-    }
-
-    test('is cached for an offline launch', async () => {
-        const { getState } = await restartApp(await reachOneReaderAndDisconnect());
-
-        expect(selectReachedCount(getState())).toBe(1);
-    });
-
-    test('resets on Monday while offline', async () => {
-        const { phone, getState } = await reachOneReaderAndDisconnect();
-
-        phone.clock.setTime('2027-01-11T00:00');
-        await advanceTimers(1000);
-
-        expect(selectReachedCount(getState())).toBe(0);
     });
 });

@@ -2,7 +2,8 @@ import { addHours } from 'date-fns/addHours';
 
 import { passCycle } from '../domain/gate_cycle';
 import { findLatestCycle } from '../domain/gate_schedule';
-import { passGate, readBlockerStatus, updateGate } from './shield';
+import { readBlockerStatus } from './blocker';
+import { passGate, reconcileShield, updateGate } from './shield';
 
 const FALLBACK_OPEN_HOURS = 12;
 
@@ -26,10 +27,13 @@ async function unlockWithoutStorage(context) {
  */
 export async function passPlainGate(context) {
     const { launchStatus, gate } = context.store.getState();
-    if (launchStatus === 'ready' && gate.lockedCycle) {
+    if (launchStatus !== 'ready') {
+        await unlockWithoutStorage(context);
+    } else if (gate.lockedCycle) {
         await passGate(context, gate.lockedCycle.id);
     } else {
-        await unlockWithoutStorage(context);
+        // The cycle is already passed, so only a failed removal is left to retry.
+        await reconcileShield(context);
     }
     const status = await readBlockerStatus(context);
     return !status?.isShieldActive;

@@ -1,61 +1,7 @@
 import { advanceGate, passCycle } from '../domain/gate_cycle';
+import { readBlockerStatus, syncBlocker } from './blocker';
 import { saveDocument } from './persistence';
 import { syncReminders } from './reminders';
-
-/** @returns the blocker's status, or null when it cannot be read. */
-export async function readBlockerStatus({ services, store }) {
-    try {
-        const status = await services.appBlocker.getStatus();
-        updateBlocker(store, {
-            permission: status.permission,
-            isShieldActive: status.isShieldActive,
-        });
-        return status;
-    } catch (error) {
-        services.logger.logError('appBlocker.getStatus failed', error);
-        updateBlocker(store, { failure: 'status' });
-        return null;
-    }
-}
-
-function updateBlocker(store, changes) {
-    const { blocker } = store.getState();
-    if (Object.keys(changes).some((field) => changes[field] !== blocker[field])) {
-        store.setState({ blocker: { ...blocker, ...changes } });
-    }
-}
-
-/** The native calls that make the system match `gate`, by name. Removal is always last. */
-function planOperations(appBlocker, gate, { isShieldActive, isJustPassed }) {
-    const selectionToken = gate.selection?.token ?? null;
-    const operations = {};
-    if (gate.lockedCycle && gate.selection && !isShieldActive) {
-        operations.apply = () => appBlocker.applyShield({ selectionToken });
-    }
-    operations.schedule = gate.nextCycle
-        ? () =>
-              appBlocker.scheduleShield({ lockAt: new Date(gate.nextCycle.lockAt), selectionToken })
-        : () => appBlocker.cancelScheduledShield();
-    // advanceGate locks for every shield except the one that the last pass earned the removal of.
-    if (!gate.lockedCycle && (isShieldActive || isJustPassed)) {
-        operations.remove = () => appBlocker.removeShield();
-    }
-    return operations;
-}
-
-/** Runs every operation even if one fails. @returns the name of the last that failed, or null. */
-async function runOperations({ logger }, operations) {
-    let failure = null;
-    for (const [name, runOperation] of Object.entries(operations)) {
-        try {
-            await runOperation();
-        } catch (error) {
-            logger.logError(`Shield operation ${name} failed`, error);
-            failure = name;
-        }
-    }
-    return failure;
-}
 
 /** Revoking Screen Time access voids every selection token, and iOS accepts void ones silently. */
 export function voidRevokedSelection(gate, { permissionKind }) {
@@ -65,12 +11,12 @@ export function voidRevokedSelection(gate, { permissionKind }) {
 }
 
 /**
- * The only writer of gate state. It brings the state up to the current time, applies `change`,
- * persists the result, schedules the next lock and then applies or removes the shield.
- * @param {(gate: object, observation: { now: Date, shieldId: string | null }) => object} change
+ * The only writer of gate state. It brings the state up to the current time, calls
+ * `applyChange`, persists the result, and then updates the system's shield and schedule.
+ * @param {(gate: object, observation: { now: Date, shieldId: string | null }) => object} applyChange
  * @returns the new gate state.
  */
-export function updateGate(context, change) {
+export function updateGate(context, applyChange) {
     const { services, store } = context;
     return context.runGateTask(async () => {
         const status = await readBlockerStatus(context);
@@ -80,16 +26,15 @@ export function updateGate(context, change) {
             currentGate = voidRevokedSelection(currentGate, services.appBlocker);
         }
 
-        const gate = advanceGate(await change(currentGate, observation), observation);
+        const gate = advanceGate(await applyChange(currentGate, observation), observation);
         if (JSON.stringify(gate) !== JSON.stringify(store.getState().gate)) {
             await saveDocument(context, 'gate', gate);
         }
 
-        const operations = planOperations(services.appBlocker, gate, {
+        await syncBlocker(context, gate, {
             isShieldActive: observation.shieldId !== null,
             isJustPassed: currentGate.lockedCycle !== null && gate.lockedCycle === null,
         });
-        updateBlocker(store, { failure: await runOperations(services, operations) });
         await readBlockerStatus(context);
         syncReminders(context);
         return gate;

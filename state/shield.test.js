@@ -53,7 +53,20 @@ test.each(['scheduleShield', 'getStatus'])('a pass unlocks when %s fails', async
     expect(phone.appBlocker.isAppBlocked()).toBe(false);
 });
 
-test('a pass unlocks when storage never answers', async () => {
+test.each(['scheduleShield', 'getStatus'])(
+    'a pass unlocks when %s never settles',
+    async (methodName) => {
+        const { phone, actions } = await launchAtMorningGate();
+        phone.appBlocker[methodName] = () => new Promise(() => {});
+
+        actions.passMorningGate(CYCLE_ID);
+        await advanceTimers(5000);
+
+        expect(phone.appBlocker.isAppBlocked()).toBe(false);
+    },
+);
+
+test('a pass unlocks when the write never settles', async () => {
     const { phone, actions } = await launchAtMorningGate();
     phone.keyValueStore.multiSet = () => new Promise(() => {});
 

@@ -8,22 +8,30 @@ function callBilling({ services }, methodName) {
     });
 }
 
-/** Caches the entitlement of a successful response. Any other response leaves the cache as it is. */
-async function requestEntitlement(context, methodName) {
+/** Only a successful `response` changes the cached entitlement. */
+function applyBillingResponse(gate, response, now) {
+    return response.result === 'success'
+        ? { ...gate, entitlement: { ...response.entitlement, checkedAt: now.toISOString() } }
+        : gate;
+}
+
+async function runTransaction(context, methodName) {
     const response = await callBilling(context, methodName);
-    if (response.result === 'success') {
-        await updateGate(context, (gate, { now }) => ({
-            ...gate,
-            entitlement: { ...response.entitlement, checkedAt: now.toISOString() },
-        }));
-    }
+    await updateGate(context, (gate, { now }) => applyBillingResponse(gate, response, now));
     return response;
 }
 
 export async function refreshEntitlement(context) {
-    if (context.store.getState().isConnected) {
-        await requestEntitlement(context, 'getEntitlement');
+    const { isConnected, gate: gateAtRequest } = context.store.getState();
+    if (!isConnected) {
+        return;
     }
+    const response = await callBilling(context, 'getEntitlement');
+    await updateGate(context, (gate, { now }) => {
+        // A purchase or restore that finished during the request is newer than `response`.
+        const isStale = gate.entitlement !== gateAtRequest.entitlement;
+        return isStale ? gate : applyBillingResponse(gate, response, now);
+    });
 }
 
 /** @returns `{ result: 'success', offer }` or `{ result: 'error', reason }`. */
@@ -33,13 +41,13 @@ export function loadOffer(context) {
 
 /** @returns {Promise<'success' | 'cancelled' | 'error'>} */
 export async function purchaseSubscription(context) {
-    const { result } = await requestEntitlement(context, 'purchaseSubscription');
+    const { result } = await runTransaction(context, 'purchaseSubscription');
     return result;
 }
 
 /** @returns {Promise<'success' | 'nothingToRestore' | 'cancelled' | 'error'>} */
 export async function restorePurchases(context) {
-    const { result, entitlement } = await requestEntitlement(context, 'restorePurchases');
+    const { result, entitlement } = await runTransaction(context, 'restorePurchases');
     return result === 'success' && !entitlement.active ? 'nothingToRestore' : result;
 }
 

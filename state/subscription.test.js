@@ -5,6 +5,7 @@ import {
     reopenFromBackground,
     setConnected,
 } from '../tests/support/headless_app';
+import { advanceTimers } from '../tests/support/timers';
 import { selectLockingProblem } from './selectors';
 
 /** The trial starts on 8 January at noon, so it ends between this day's two gates. */
@@ -72,4 +73,17 @@ test('restoring without a purchase finds nothing', async () => {
     const { actions } = await launchSetUpApp({ isSubscribed: false });
 
     expect(await actions.restorePurchases()).toBe('nothingToRestore');
+});
+
+test('a slow entitlement check does not undo a purchase that finished meanwhile', async () => {
+    const app = await launchSetUpApp({ isSubscribed: false });
+    const staleResponse = await app.phone.billing.getEntitlement();
+    app.phone.billing.getEntitlement = () =>
+        new Promise((resolve) => setTimeout(resolve, 3000, staleResponse));
+    await reopenFromBackground(app);
+
+    await app.actions.purchaseSubscription();
+    await advanceTimers(3000);
+
+    expect(selectLockingProblem(app.getState())).toBeNull();
 });

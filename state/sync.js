@@ -24,23 +24,17 @@ async function deleteRetiredWriters({ services, storage }) {
 
 /** One failing request does not block the others. @returns whether all of them succeeded. */
 async function sendPendingRequests(context) {
-    const requests = context.store
-        .getState()
-        .outbox.map(
-            (entry) => () =>
-                callApi(context, SYNC_TIMEOUT_MS, (caller) =>
-                    sendOutboxEntry(context, caller, entry),
-                ),
-        );
     let isComplete = true;
-    for (const sendRequest of [...requests, () => deleteRetiredWriters(context)]) {
-        try {
-            await sendRequest();
-        } catch (error) {
-            context.services.logger.logError('Sync request failed and stays queued', error);
-            isComplete = false;
-        }
+    function recordFailure(error) {
+        context.services.logger.logError('Sync request failed and stays queued', error);
+        isComplete = false;
     }
+
+    for (const entry of context.store.getState().outbox) {
+        const sendRequest = (caller) => sendOutboxEntry(context, caller, entry);
+        await callApi(context, SYNC_TIMEOUT_MS, sendRequest).catch(recordFailure);
+    }
+    await deleteRetiredWriters(context).catch(recordFailure);
     return isComplete;
 }
 
@@ -79,8 +73,9 @@ export function flushOutboxIfRetryIsDue(context) {
     }
 }
 
-/** Resolves once the entry is stored, without waiting for the request. */
+/** @returns whether the entry reached storage, without waiting for the request. */
 export async function enqueueRequest(context, entry) {
-    await addOutboxEntry(context, entry);
+    const isSaved = await addOutboxEntry(context, entry);
     flushOutbox(context);
+    return isSaved;
 }

@@ -65,3 +65,13 @@ export async function reopenFromBackground({ phone }) {
     phone.appState.setStatus('active');
     await flushPromises();
 }
+
+/** Makes each POST reach the server `delayMs` late, so that a later request can overtake it. */
+export function delayUploads({ phone }, delayMs) {
+    phone.server.setInterceptor(async (request, handleRequest) => {
+        if (request.method === 'POST') {
+            await new Promise((resolve) => setTimeout(resolve, delayMs));
+        }
+        return handleRequest();
+    });
+}
