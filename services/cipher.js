@@ -27,6 +27,9 @@ export const cipher = {
         const key = await AESEncryptionKey.import(hexKey, 'hex');
         // On Android, fromCombined accepts bytes but not a base64 string.
         const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
-        return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
+        const bytes = await aesDecryptAsync(sealedData, key);
+        // Android 9 and earlier append as many zero bytes as the tag has.
+        const textByteCount = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+        return new TextDecoder().decode(bytes.slice(0, textByteCount));
     },
 };
