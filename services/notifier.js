@@ -3,11 +3,12 @@ import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'gates';
 
-function toPermission({ granted, status }) {
+/** `status` is not used, because Android 13 and later report 'denied' before the first request. */
+function toPermission({ granted, canAskAgain }) {
     if (granted) {
         return 'granted';
     }
-    return status === 'undetermined' ? 'notDetermined' : 'denied';
+    return canAskAgain ? 'notDetermined' : 'denied';
 }
 
 /** Android 13 and later show the permission prompt only after a channel exists. */
