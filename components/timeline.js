@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
 /**
@@ -22,19 +22,4 @@ export function getStepProgress(progress, [start, end]) {
     const fraction = Math.min(1, Math.max(0, (progress - start) / (end - start)));
     // Smoothstep easing.
     return fraction * fraction * (3 - 2 * fraction);
-}
-
-/** Turns true `durationMs` after `isStarted` does. It uses a timer, never an animation callback. */
-export function useHasElapsed(durationMs, isStarted = true) {
-    const [hasElapsed, setHasElapsed] = useState(false);
-
-    useEffect(() => {
-        if (!isStarted) {
-            return undefined;
-        }
-        const timeoutId = setTimeout(() => setHasElapsed(true), durationMs);
-        return () => clearTimeout(timeoutId);
-    }, [durationMs, isStarted]);
-
-    return hasElapsed;
 }

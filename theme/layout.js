@@ -4,6 +4,7 @@ import { MAX_FONT_SCALE } from './typography';
 
 const MIN_REGULAR_WIDTH = 360;
 const MAX_ROW_FONT_SCALE = 1.3;
+const MIN_UNSCALED_HEIGHT = 400;
 
 /** The factor by which the phone's text size setting enlarges the app's text. */
 export function useFontScale() {
@@ -19,4 +20,9 @@ export function useIsCompact() {
 /** Whether text is so enlarged that it needs the whole width, with any picture above it. */
 export function useHasLargeText() {
     return useFontScale() > MAX_ROW_FONT_SCALE;
+}
+
+/** Whether enlarged text leaves the window so few lines that secondary text has to be left out. */
+export function useHasFewLines() {
+    return useWindowDimensions().height / useFontScale() < MIN_UNSCALED_HEIGHT;
 }

@@ -1,7 +1,13 @@
 import { captureAnimation } from '../support/capture_animation';
 import { captureState } from '../support/capture_state';
 import { expect, test } from '../support/fixtures';
-import { continuePastPause, getButton, getRadio, openEnvelope } from '../support/gates';
+import {
+    continuePastPause,
+    finishPause,
+    getButton,
+    getRadio,
+    openEnvelope,
+} from '../support/gates';
 import { SMALL_VIEWPORT } from '../support/phone';
 
 const BAKER_NOTE = {
@@ -41,8 +47,7 @@ test('sealed, pause and ready', async ({ openPhone, server }) => {
     await captureState(phone, 'morning_gate/pause', WITH_SMALL_PHONE);
 
     await getRadio(phone, 'Needed this').click();
-    await phone.skipPause();
-    await expect(getButton(phone, 'Continue')).toBeEnabled();
+    await finishPause(phone);
     await captureState(phone, 'morning_gate/ready', WITH_SMALL_PHONE);
 });
 
@@ -93,7 +98,7 @@ for (const [name, note] of Object.entries({
 test('flag sheet for a stranger’s note', async ({ openPhone, server }) => {
     const phone = await openMorningGate({ openPhone, server });
     await openEnvelope(phone);
-    await phone.skipPause();
+    await finishPause(phone);
     await getButton(phone, 'Flag this note').click();
     await expect(phone.page.getByRole('dialog')).toBeVisible();
     await captureState(phone, 'flag_sheet/no_reason', WITH_SMALL_PHONE);
@@ -113,7 +118,7 @@ test('flag sheet for a stranger’s note', async ({ openPhone, server }) => {
 test('flag sheet for a bundled note', async ({ openPhone, server }) => {
     const phone = await openMorningGate({ openPhone, server }, { note: null });
     await openEnvelope(phone);
-    await phone.skipPause();
+    await finishPause(phone);
     await getButton(phone, 'Flag this note').click();
     await expect(phone.page.getByRole('dialog')).toBeVisible();
     await getRadio(phone, 'Something else').click();

@@ -13,19 +13,23 @@ export async function expectAppsBlocked(phone, isBlocked) {
     await expect.poll(() => phone.callFake('appBlocker', 'isAppBlocked')).toBe(isBlocked);
 }
 
-/** Resolves once the note is visible, which is when the pause starts. */
+/** Resolves once the note has loaded. The pause starts later, when the envelope has opened. */
 export async function openEnvelope(phone) {
     await getButton(phone, 'Tap to break the seal').click();
     await expect(getRadio(phone, 'Needed this')).toBeEnabled();
 }
 
-export async function continuePastPause(phone) {
-    const continueButton = getButton(phone, 'Continue');
+export async function finishPause(phone) {
     // A skip has no effect until the pause has started, so it is repeated.
     await expect(async () => {
         await phone.skipPause();
-        await expect(continueButton).toBeEnabled({ timeout: 300 });
+        await expect(getButton(phone, 'Continue')).toBeEnabled({ timeout: 300 });
     }).toPass({ intervals: [0], timeout: 20_000 });
+}
+
+export async function continuePastPause(phone) {
+    const continueButton = getButton(phone, 'Continue');
+    await finishPause(phone);
     await continueButton.click();
     await expectAppsBlocked(phone, false);
     await expect(continueButton).toBeHidden();

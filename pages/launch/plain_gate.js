@@ -13,6 +13,7 @@ import { selectToday } from '../../state/selectors';
 import { AppThemeProvider } from '../../theme/app_theme';
 import { PAPER_COLORS, SHADOWS } from '../../theme/palettes';
 import { SPACING } from '../../theme/spacing';
+import { formatContinueLabel } from '../morning_gate/continue_label';
 import { usePauseAnnouncements } from '../morning_gate/use_pause_announcements';
 import PlainScreen from './plain_screen';
 
@@ -45,9 +46,7 @@ export default function PlainGate({ onPassed }) {
                     )}
                     <Button
                         aria-label="Continue"
-                        label={
-                            remainingSeconds > 0 ? `Continue in ${remainingSeconds}` : 'Continue'
-                        }
+                        label={formatContinueLabel(remainingSeconds)}
                         isDisabled={remainingSeconds > 0}
                         onPress={passGate}
                     />

@@ -6,6 +6,7 @@ import Touchable from '../../components/touchable';
 import { useAppTheme } from '../../theme/app_theme';
 import { PAPER_COLORS } from '../../theme/palettes';
 import { BUTTON_HEIGHT, SPACING } from '../../theme/spacing';
+import { formatContinueLabel } from './continue_label';
 import ProgressRing from './progress_ring';
 
 /** Its accessible name is constant, so that screen readers do not read out every second. */
@@ -33,7 +34,7 @@ export default function ContinueButton({ remainingSeconds, pauseProgress, isLoad
                 align="center"
                 style={styles.label}
             >
-                {isReady ? 'Continue' : `Continue in ${remainingSeconds}`}
+                {formatContinueLabel(remainingSeconds)}
             </AppText>
         </Touchable>
     );

@@ -8,12 +8,11 @@ import EnvelopeBack from '../../components/envelope_back';
 import EnvelopeFront from '../../components/envelope_front';
 import Touchable from '../../components/touchable';
 import { useServices } from '../../state/hooks/app_context';
-import { useIsCompact } from '../../theme/layout';
+import { useHasFewLines, useIsCompact } from '../../theme/layout';
 import { PAPER_COLORS } from '../../theme/palettes';
 import { RADII, SPACING } from '../../theme/spacing';
 import RisingLetter from './rising_letter';
 import SealHalf from './seal_half';
-import { useEnvelopeOpening } from './use_envelope_opening';
 
 const MAX_ENVELOPE_WIDTH = 318;
 
@@ -29,29 +28,29 @@ function useEnvelopeFrame(greetingHeight) {
 }
 
 /**
- * A greeting above a sealed envelope. Once `isOpen`, `letter` rises out of the envelope and
- * `children` fade in below it.
+ * A greeting above a sealed envelope. During `opening`, which comes from `useEnvelopeOpening`,
+ * `letter` rises out of the envelope and `children` fade in below it.
  */
-export default function EnvelopeStage({ title, subtitle, isOpen, onOpen, letter, children }) {
+export default function EnvelopeStage({ title, subtitle, opening, letter, children }) {
     const { haptics } = useServices();
     const isCompact = useIsCompact();
+    const hasFewLines = useHasFewLines();
     const [greetingHeight, setGreetingHeight] = useState(0);
     const frame = useEnvelopeFrame(greetingHeight);
-    const opening = useEnvelopeOpening(isOpen);
     const hasEnvelope = greetingHeight > 0 && !opening.isFinished;
     const envelopeStyle = [styles.envelope, frame, opening.envelopeStyle];
 
     function breakSeal() {
         haptics.playImpact('medium');
-        onOpen();
+        opening.startOpening();
     }
 
     return (
         <View>
             {!opening.isFinished && (
                 <Animated.View
-                    aria-hidden={isOpen}
-                    style={[isOpen && styles.leaving, opening.greetingStyle]}
+                    aria-hidden={opening.isStarted}
+                    style={[opening.isStarted && styles.leaving, opening.greetingStyle]}
                 >
                     <View
                         onLayout={(event) => setGreetingHeight(event.nativeEvent.layout.height)}
@@ -65,12 +64,12 @@ export default function EnvelopeStage({ title, subtitle, isOpen, onOpen, letter,
                         >
                             {title}
                         </AppText>
-                        <AppText align="center">{subtitle}</AppText>
+                        {!hasFewLines && <AppText align="center">{subtitle}</AppText>}
                     </View>
                     {/* The padding lies under the envelope, which lets touches through. */}
                     <Touchable
                         accessibilityHint="Opens the envelope"
-                        isDisabled={isOpen}
+                        isDisabled={opening.isStarted}
                         onPress={breakSeal}
                         style={{ paddingTop: frame.top + frame.height - greetingHeight }}
                     >
@@ -83,7 +82,7 @@ export default function EnvelopeStage({ title, subtitle, isOpen, onOpen, letter,
                 </Animated.View>
             )}
             {hasEnvelope && <EnvelopeBack flapAngle={opening.flapAngle} style={envelopeStyle} />}
-            {isOpen && (
+            {opening.isStarted && (
                 <>
                     <RisingLetter progress={opening.progress} envelopeFrame={frame}>
                         {letter}
@@ -96,7 +95,7 @@ export default function EnvelopeStage({ title, subtitle, isOpen, onOpen, letter,
             {hasEnvelope && (
                 <EnvelopeFront
                     flapAngle={opening.flapAngle}
-                    style={[envelopeStyle, isOpen && styles.touchGuard]}
+                    style={[envelopeStyle, opening.isStarted && styles.touchGuard]}
                 >
                     <SealHalf side="left" splitProgress={opening.sealSplit} />
                     <SealHalf side="right" splitProgress={opening.sealSplit} />

@@ -20,6 +20,7 @@ import FooterCaption from './footer_caption';
 import LoadingLetter from './loading_letter';
 import OpenedLetter from './opened_letter';
 import { OPENING_DURATION_MS } from './opening_timeline';
+import { useEnvelopeOpening } from './use_envelope_opening';
 import { usePauseAnnouncements } from './use_pause_announcements';
 import { usePauseProgress } from './use_pause_progress';
 
@@ -40,11 +41,11 @@ export default function MorningGateScreen({ route }) {
     const selection = useAppStore((state) => state.gate.selection);
     const isConnected = useAppStore((state) => state.isConnected);
 
-    const [isOpen, setIsOpen] = useState(false);
+    const opening = useEnvelopeOpening();
     const [isFlagSheetVisible, setIsFlagSheetVisible] = useState(false);
 
-    const note = useMorningNote(cycleId, isOpen);
-    const isNoteVisible = isOpen && note !== null;
+    const note = useMorningNote(cycleId, opening.isStarted);
+    const isNoteVisible = opening.isFinished && note !== null;
     const remainingSeconds = useReadingPause(isNoteVisible);
     const pauseProgress = usePauseProgress(isNoteVisible, remainingSeconds);
     usePauseAnnouncements(remainingSeconds);
@@ -85,7 +86,7 @@ export default function MorningGateScreen({ route }) {
             }
         />
     );
-    const footer = isOpen ? (
+    const footer = opening.isStarted ? (
         <FadeInView durationMs={OPENING_DURATION_MS}>
             <ContinueButton
                 remainingSeconds={remainingSeconds}
@@ -106,14 +107,13 @@ export default function MorningGateScreen({ route }) {
                 exitLabel="Home"
                 onExit={openHome}
                 sunProgress={pauseProgress}
-                contentKey={isOpen && note?.id}
+                contentKey={opening.isStarted && note?.id}
                 footer={footer}
             >
                 <EnvelopeStage
                     title="Good morning"
                     subtitle="There’s a note for you."
-                    isOpen={isOpen}
-                    onOpen={() => setIsOpen(true)}
+                    opening={opening}
                     letter={letter}
                 >
                     {!isLoading && (

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import {
     Easing,
     useAnimatedStyle,
@@ -9,13 +9,14 @@ import {
     withTiming,
 } from 'react-native-reanimated';
 
-import { getStepProgress, useHasElapsed, useTimeline } from '../../components/timeline';
+import { getStepProgress, useTimeline } from '../../components/timeline';
 import {
     OPENING_DURATION_MS,
     OPENING_STEPS,
     REDUCED_OPENING_DURATION_MS,
     REDUCED_OPENING_STEPS,
 } from './opening_timeline';
+import { useHasElapsed } from './use_has_elapsed';
 
 const TILT_DEGREES = -3;
 const DROP_DISTANCE = 140;
@@ -38,13 +39,14 @@ function useFloatOffset(isFloating) {
     return offset;
 }
 
-/** Returns the shared values and animated styles of the opening, which starts with `isOpen`. */
-export function useEnvelopeOpening(isOpen) {
+/** Returns the state, shared values and animated styles of the opening, for an EnvelopeStage. */
+export function useEnvelopeOpening() {
+    const [isStarted, setIsStarted] = useState(false);
     const isReduced = useReducedMotion();
     const durationMs = isReduced ? REDUCED_OPENING_DURATION_MS : OPENING_DURATION_MS;
-    const progress = useTimeline({ durationMs, isPlaying: isOpen });
-    const isFinished = useHasElapsed(durationMs, isOpen);
-    const floatOffset = useFloatOffset(!isOpen && !isReduced);
+    const progress = useTimeline({ durationMs, isPlaying: isStarted });
+    const isFinished = useHasElapsed(durationMs, isStarted);
+    const floatOffset = useFloatOffset(!isStarted && !isReduced);
     const movement = useDerivedValue(() => (isReduced ? 0 : progress.get()));
 
     const sealSplit = useDerivedValue(() =>
@@ -72,8 +74,10 @@ export function useEnvelopeOpening(isOpen) {
     });
 
     return {
-        progress,
+        isStarted,
         isFinished,
+        startOpening: () => setIsStarted(true),
+        progress,
         sealSplit,
         flapAngle,
         envelopeStyle,

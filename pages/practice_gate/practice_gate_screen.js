@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import Button from '../../components/button';
 import Card from '../../components/card';
 import FeatureRow from '../../components/feature_row';
@@ -12,14 +10,18 @@ import DawnScreen from '../morning_gate/dawn_screen';
 import EnvelopeStage from '../morning_gate/envelope_stage';
 import FooterCaption from '../morning_gate/footer_caption';
 import OpenedLetter from '../morning_gate/opened_letter';
+import { useEnvelopeOpening } from '../morning_gate/use_envelope_opening';
 
 const SUNRISE_DURATION_MS = 6000;
 
 /** The morning gate's envelope and letter, without its cycle, shield, history or server. */
 export default function PracticeGateScreen({ navigation }) {
     const today = useAppStore(selectToday);
-    const [isOpen, setIsOpen] = useState(false);
-    const sunProgress = useTimeline({ durationMs: SUNRISE_DURATION_MS, isPlaying: isOpen });
+    const opening = useEnvelopeOpening();
+    const sunProgress = useTimeline({
+        durationMs: SUNRISE_DURATION_MS,
+        isPlaying: opening.isStarted,
+    });
 
     return (
         <DawnScreen
@@ -28,9 +30,9 @@ export default function PracticeGateScreen({ navigation }) {
             exitLabel="Close"
             onExit={navigation.goBack}
             sunProgress={sunProgress}
-            contentKey={isOpen}
+            contentKey={opening.isStarted}
             footer={
-                isOpen ? (
+                opening.isStarted ? (
                     <Button label="Done" onPress={navigation.goBack} />
                 ) : (
                     <FooterCaption
@@ -43,8 +45,7 @@ export default function PracticeGateScreen({ navigation }) {
             <EnvelopeStage
                 title="Good morning"
                 subtitle="This is how each day begins."
-                isOpen={isOpen}
-                onOpen={() => setIsOpen(true)}
+                opening={opening}
                 letter={<OpenedLetter origin="bundled" text={getBundledNoteForDate(today).text} />}
             >
                 <Card>

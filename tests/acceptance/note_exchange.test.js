@@ -22,6 +22,14 @@ async function shareAndOpenWrittenList(phone, body) {
     await pressRadio('Written');
 }
 
+async function shareNoteOffline() {
+    const phone = await createSetUpPhone();
+    phone.network.setConnected(false);
+    // Moderation holds this text, so that the uploaded note stays pending.
+    await shareAndOpenWrittenList(phone, 'your patience');
+    return phone;
+}
+
 /** The flagged writer has 20 notes on the server, and another writer has one. */
 async function flagMorningNote() {
     const phone = await createSetUpPhone();
@@ -105,12 +113,14 @@ test('check 7: a second reaction from the same reader does not raise it', async 
     expect(screen.getByText('Reached this week: 1')).toBeOnTheScreen();
 });
 
-test('check 9: a note shared offline is queued, and pending after reconnect', async () => {
-    const phone = await createSetUpPhone();
-    phone.network.setConnected(false);
-    // The check holds this note, so that it does not go on from pending to approved at once.
-    await shareAndOpenWrittenList(phone, 'your patience');
+test('check 9: a note shared offline is queued', async () => {
+    await shareNoteOffline();
+
     expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+});
+
+test('check 9: a queued note is pending after a reconnect', async () => {
+    const phone = await shareNoteOffline();
 
     await runAndSettle(() => phone.network.setConnected(true));
 
