@@ -7,7 +7,7 @@ import configPlugins from 'expo/config-plugins.js';
 
 const { Manifest, Scheme } = configPlugins.AndroidConfig;
 
-const MODULE_DIRECTORY = 'modules/app-blocker/android';
+const BLOCKER_DIRECTORY = 'modules/app-blocker/android';
 const EXPECTED_PERMISSIONS = [
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.INTERNET',
@@ -52,26 +52,29 @@ export function defineAndroidChecks({ getProjectPath, readProjectFile, runAutoli
         return Promise.all(manifestPaths.map((path) => configPlugins.XML.readXMLAsync({ path })));
     }
 
-    function readModuleSources(extension) {
-        return readdirSync(getProjectPath(MODULE_DIRECTORY, 'src'), { recursive: true })
+    function readBlockerSources(extension) {
+        return readdirSync(getProjectPath(BLOCKER_DIRECTORY, 'src'), { recursive: true })
             .filter((path) => path.endsWith(extension))
-            .map((path) => readProjectFile(MODULE_DIRECTORY, 'src', path))
+            .map((path) => readProjectFile(BLOCKER_DIRECTORY, 'src', path))
             .join('\n');
     }
 
-    function hasModuleFile(path) {
-        return existsSync(getProjectPath(MODULE_DIRECTORY, 'src/main', path));
+    function hasBlockerFile(path) {
+        return existsSync(getProjectPath(BLOCKER_DIRECTORY, 'src/main', path));
     }
 
-    function assertClassExists(className) {
-        assert.ok(hasModuleFile(`java/${className.replaceAll('.', '/')}.kt`), className);
+    function assertClassExists(className, gradleDirectory = BLOCKER_DIRECTORY) {
+        const sourcePath = `src/main/java/${className.replaceAll('.', '/')}.kt`;
+        assert.ok(existsSync(getProjectPath(gradleDirectory, sourcePath)), className);
     }
 
-    test('autolinks the app-blocker module', () => {
-        const { modules } = expoProjects.find(({ name }) => name === 'app-blocker');
+    for (const moduleName of ['app-blocker', 'secure-window']) {
+        test(`autolinks the ${moduleName} module`, () => {
+            const { modules } = expoProjects.find(({ name }) => name === moduleName);
 
-        assertClassExists(modules[0].classifier);
-    });
+            assertClassExists(modules[0].classifier, `modules/${moduleName}/android`);
+        });
+    }
 
     test('disables backups', async () => {
         const application = Manifest.getMainApplicationOrThrow(await readManifest('android/app'));
@@ -91,7 +94,7 @@ export function defineAndroidChecks({ getProjectPath, readProjectFile, runAutoli
     });
 
     test('declares an accessibility service that only the system can bind', async () => {
-        const [service] = (await readManifest(MODULE_DIRECTORY)).manifest.application[0].service;
+        const [service] = (await readManifest(BLOCKER_DIRECTORY)).manifest.application[0].service;
 
         assertClassExists(service.$['android:name']);
         assert.equal(
@@ -105,20 +108,20 @@ export function defineAndroidChecks({ getProjectPath, readProjectFile, runAutoli
     });
 
     test('declares a shield screen that other apps cannot start', async () => {
-        const [activity] = (await readManifest(MODULE_DIRECTORY)).manifest.application[0].activity;
+        const [activity] = (await readManifest(BLOCKER_DIRECTORY)).manifest.application[0].activity;
 
         assertClassExists(activity.$['android:name']);
         assert.equal(activity.$['android:exported'], 'false');
     });
 
     test('handles the link that the shield screen opens', async () => {
-        const [[, scheme]] = findMatches(readModuleSources('.kt'), /"(\w+):\/\/gate"/g);
+        const [[, scheme]] = findMatches(readBlockerSources('.kt'), /"(\w+):\/\/gate"/g);
 
         assert.ok(Scheme.hasScheme(scheme, await readManifest('android/app')), scheme);
     });
 
     test('bundles the fonts that the shield screen loads', () => {
-        for (const [fontPath] of findMatches(readModuleSources('.kt'), /fonts\/\w+\.ttf/g)) {
+        for (const [fontPath] of findMatches(readBlockerSources('.kt'), /fonts\/\w+\.ttf/g)) {
             assert.ok(
                 existsSync(getProjectPath('android/app/src/main/assets', fontPath)),
                 fontPath,
@@ -126,16 +129,16 @@ export function defineAndroidChecks({ getProjectPath, readProjectFile, runAutoli
         }
     });
 
-    test('defines every resource that the module refers to', () => {
-        const xmlSource = readModuleSources('.xml');
+    test('defines every resource that the app-blocker module refers to', () => {
+        const xmlSource = readBlockerSources('.xml');
         const references = [
-            ...findMatches(readModuleSources('.kt'), /\bR\.(\w+)\.(\w+)/g),
+            ...findMatches(readBlockerSources('.kt'), /\bR\.(\w+)\.(\w+)/g),
             ...findMatches(xmlSource, /@(\w+)\/(\w+)/g),
         ];
 
         for (const [reference, type, name] of references) {
             const isDefined =
-                hasModuleFile(`res/${type}/${name}.xml`) ||
+                hasBlockerFile(`res/${type}/${name}.xml`) ||
                 xmlSource.includes(`<${type} name="${name}"`) ||
                 xmlSource.includes(`"@+${type}/${name}"`);
             assert.ok(isDefined, reference);
