@@ -56,6 +56,8 @@ export default function AppNavigator() {
             headerShown: false,
             animation:
                 isMotionReduced || FADING_ROUTE_NAMES.includes(route.name) ? 'fade' : 'default',
+            // With 'fade', iOS would otherwise close a screen on a downward swipe, like a modal.
+            gestureDirection: 'horizontal',
             cardStyle: { flex: 1 },
         };
     }

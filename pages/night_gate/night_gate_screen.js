@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { isPrivateNote } from '../../domain/notes';
 import { useGateNavigation } from '../../navigation/use_gate_navigation';
@@ -7,16 +7,21 @@ import { AppThemeProvider } from '../../theme/app_theme';
 import NoteForm from './note_form';
 import SealingScene from './sealing_scene';
 
-export default function NightGateScreen({ route }) {
+export default function NightGateScreen({ navigation, route }) {
     const { announceSubmittedNote } = useActions();
     const { haptics } = useServices();
     const { openCurrentGate, openHome } = useGateNavigation();
     const [submittedNote, setSubmittedNote] = useState(null);
 
-    function leaveGate() {
-        openCurrentGate();
-        announceSubmittedNote(submittedNote.id);
-    }
+    // Android's Back and the iOS swipe can remove the screen before the sealing has finished.
+    useEffect(() => {
+        if (!submittedNote) {
+            return undefined;
+        }
+        return navigation.addListener('beforeRemove', () =>
+            announceSubmittedNote(submittedNote.id),
+        );
+    }, [announceSubmittedNote, navigation, submittedNote]);
 
     return (
         <AppThemeProvider appearance="dark">
@@ -25,7 +30,7 @@ export default function NightGateScreen({ route }) {
                     text={submittedNote.text}
                     isShared={!isPrivateNote(submittedNote)}
                     onSealed={() => haptics.playImpact('medium')}
-                    onFinished={leaveGate}
+                    onFinished={openCurrentGate}
                 />
             ) : (
                 <NoteForm

@@ -50,12 +50,19 @@ test('a short note shows no error before a submit', async () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
-test('submitting a short note is refused with an error', async () => {
+test('submitting a short note shows an error', async () => {
     await typeNote('tea');
 
     await pressButton('Save and unlock');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/at least 5 characters/);
+});
+
+test('submitting a short note does not unlock', async () => {
+    await typeNote('tea');
+
+    await pressButton('Save and unlock');
+
     expect(phone.appBlocker.isAppBlocked()).toBe(true);
 });
 
@@ -67,12 +74,19 @@ test('the error disappears once the note is long enough', async () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
-test('a relaunch restores the draft and says so', async () => {
+test('a relaunch restores the draft', async () => {
     await typeNote(BODY);
 
     await relaunchApp(phone);
 
     expect(screen.getByLabelText('Your note')).toHaveDisplayValue(BODY);
+});
+
+test('a restored draft is labelled as restored', async () => {
+    await typeNote(BODY);
+
+    await relaunchApp(phone);
+
     expect(screen.getByText('Draft restored')).toBeOnTheScreen();
 });
 
