@@ -54,10 +54,10 @@ function createStyles({ colors }) {
             borderRadius: RADII.card,
             backgroundColor: colors.surfaceMuted,
         },
+        // No percentage minWidth: Yoga resolves it against the track's parent and wraps the row.
         segment: {
             flexGrow: 1,
             flexShrink: 1,
-            minWidth: '42%',
             minHeight: MIN_TARGET_SIZE,
             justifyContent: 'center',
             paddingHorizontal: SPACING.sm,
