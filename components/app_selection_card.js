@@ -20,7 +20,7 @@ function getSummary({ isComplete, selection, permission, permissionKind }) {
         return { title: `${formatSelection(selection)} chosen`, message: null };
     }
     return {
-        title: 'No apps locked yet',
+        title: 'No apps chosen yet',
         message:
             permission === 'granted'
                 ? 'Start with the ones you open without thinking.'

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     overlay: { justifyContent: 'center', paddingHorizontal: SCREEN_MARGIN },
     dialog: {
         width: '100%',
-        maxWidth: 340,
+        maxWidth: 400,
         flexShrink: 1,
         marginVertical: SPACING.lg,
         padding: 0,

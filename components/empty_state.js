@@ -20,7 +20,7 @@ export default function EmptyState({
             <View style={styles.artwork}>
                 {iconName ? <IconTile iconName={iconName} tone={tone} size={64} /> : artwork}
             </View>
-            <AppText variant="letterSmall" align="center">
+            <AppText role="heading" variant="letterSmall" align="center">
                 {title}
             </AppText>
             {message && (

@@ -11,7 +11,6 @@ export default function IconButton({
     label,
     color = 'text',
     hasBackground = false,
-    isDisabled = false,
     style,
     ...touchableProps
 }) {
@@ -20,13 +19,7 @@ export default function IconButton({
     return (
         <Touchable
             aria-label={label}
-            isDisabled={isDisabled}
-            style={[
-                styles.button,
-                hasBackground && styles.background,
-                isDisabled && styles.disabled,
-                style,
-            ]}
+            style={[styles.button, hasBackground && styles.background, style]}
             {...touchableProps}
         >
             <Icon name={iconName} color={color} />
@@ -48,6 +41,5 @@ function createStyles({ colors }) {
             borderRadius: RADII.card,
             backgroundColor: colors.surfaceMuted,
         },
-        disabled: { opacity: 0.4 },
     });
 }

@@ -28,12 +28,11 @@ export default function Letter({
     date,
     actions,
     contentRef,
-    style,
 }) {
     const textVariant = getTextVariant(text, useIsCompact());
 
     return (
-        <LetterPaper style={style}>
+        <LetterPaper>
             <View ref={contentRef} accessible style={styles.content}>
                 <LetterHeader origin={origin} placeLabel={placeLabel} date={date} />
                 <NoteText text={text} variant={textVariant} prefixColor="accent" />

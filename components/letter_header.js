@@ -7,6 +7,8 @@ import { FONT_FAMILIES } from '../theme/typography';
 import AppText from './app_text';
 import Postmark from './postmark';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function getAttributionParts(origin, placeLabel) {
     const place = formatPlacePhrase(placeLabel);
     if (origin === 'bundled') {
@@ -18,7 +20,7 @@ function getAttributionParts(origin, placeLabel) {
             : { before: '', emphasis: 'You', after: ' wrote' };
     }
     return place
-        ? { before: 'Someone from\n', emphasis: place, after: ' said:' }
+        ? { before: 'Someone from\n', emphasis: place, after: `${NO_BREAK_SPACE}said:` }
         : { before: '', emphasis: 'Someone', after: ' said:' };
 }
 

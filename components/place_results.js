@@ -25,7 +25,7 @@ export default function PlaceResults({ results, onChoose }) {
                     aria-label={result.label}
                     iconName={result.city ? 'map-marker-outline' : 'earth'}
                     label={result.city ?? result.country}
-                    value={result.city ? result.country : 'Country'}
+                    description={result.city ? result.country : 'Country'}
                     onPress={() => onChoose(result)}
                 />
             ))}

@@ -6,9 +6,9 @@ import ListSection from './list_section';
  * `label` is the group's accessible name. Each of `options` is
  * `{ value, label, detail?, description?, iconName?, isDisabled? }`.
  */
-export default function RadioList({ label, title, footnote, options, value, onChange }) {
+export default function RadioList({ label, options, value, onChange }) {
     return (
-        <ListSection role="radiogroup" aria-label={label} title={title} footnote={footnote}>
+        <ListSection role="radiogroup" aria-label={label}>
             {options.map((option) => {
                 const isSelected = option.value === value;
                 const ringColor = option.isDisabled ? 'border' : 'textMuted';

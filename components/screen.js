@@ -16,7 +16,6 @@ export default function Screen({
     footer,
     background,
     isScrollable = true,
-    hasTopInset = true,
     statusBarStyle,
     contentStyle,
     scrollRef,
@@ -35,7 +34,7 @@ export default function Screen({
                 behavior="padding"
                 // The keyboard covers the bottom inset, which bottomPadding already includes.
                 keyboardVerticalOffset={-insets.bottom}
-                style={[styles.fill, hasTopInset && { paddingTop: insets.top }]}
+                style={[styles.fill, { paddingTop: insets.top }]}
             >
                 {header}
                 {isScrollable ? (

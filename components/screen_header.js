@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: SPACING.xs,
         paddingHorizontal: SCREEN_MARGIN - GLYPH_INSET,
+        paddingVertical: SPACING.xs,
     },
     content: { flex: 1 },
     first: { marginStart: GLYPH_INSET },

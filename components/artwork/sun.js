@@ -5,7 +5,7 @@ const HALO_RATIO = 2.3;
 /** A sun with two halos, centred on its parent's top left corner. */
 export default function Sun({ radius, color }) {
     const haloRadius = radius * HALO_RATIO;
-    const centre = { cx: haloRadius, cy: haloRadius };
+    const center = { cx: haloRadius, cy: haloRadius };
 
     return (
         <Svg
@@ -13,9 +13,9 @@ export default function Sun({ radius, color }) {
             height={haloRadius * 2}
             style={{ position: 'absolute', left: -haloRadius, top: -haloRadius }}
         >
-            <Circle {...centre} r={haloRadius} fill={color} opacity={0.16} />
-            <Circle {...centre} r={radius * 1.6} fill={color} opacity={0.28} />
-            <Circle {...centre} r={radius} fill={color} />
+            <Circle {...center} r={haloRadius} fill={color} opacity={0.16} />
+            <Circle {...center} r={radius * 1.6} fill={color} opacity={0.28} />
+            <Circle {...center} r={radius} fill={color} />
         </Svg>
     );
 }
