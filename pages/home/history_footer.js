@@ -7,7 +7,7 @@ import { useAppTheme } from '../../theme/app_theme';
 import { SPACING } from '../../theme/spacing';
 import EmptyHistory from './empty_history';
 
-/** The failed, loading or empty state under the cards. `history` is from `useHistoryList`. */
+/** The failed, loading or empty state under the cards. `history` is from `usePagedHistory`. */
 export default function HistoryFooter({ history, filter }) {
     const { colors } = useAppTheme();
     const { notes, hasMore, status, loadMore } = history;
@@ -19,7 +19,7 @@ export default function HistoryFooter({ history, filter }) {
                 iconName="alert-circle-outline"
                 tone="warning"
                 title={notes.length > 0 ? 'Older notes didn’t load' : 'Your notes didn’t load'}
-                message="Your phone’s storage didn’t answer. Nothing has been deleted."
+                message="We couldn’t read your phone’s storage. Nothing has been deleted."
             >
                 <Button
                     variant="secondary"

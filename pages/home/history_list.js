@@ -7,7 +7,6 @@ import LockedHistory from '../../components/locked_history';
 import PrivateView from '../../components/private_view';
 import { usePendingAction } from '../../components/use_pending_action';
 import { useActions, useAppStore } from '../../state/hooks/app_context';
-import { useHistoryList } from '../../state/hooks/use_history';
 import { selectIsHistoryLocked, selectIsLocked } from '../../state/selectors';
 import { useAppTheme } from '../../theme/app_theme';
 import { useIsCompact } from '../../theme/layout';
@@ -15,12 +14,18 @@ import { SCREEN_MARGIN, SPACING } from '../../theme/spacing';
 import HistoryCell from './history_cell';
 import HistoryFooter from './history_footer';
 import NoteCard from './note_card';
+import { usePagedHistory } from './use_paged_history';
 
 const NO_NOTES = [];
 const CELL_PADDING = SPACING.md / 2;
 
 /** Anchoring would scroll the header away when a filter changes the first visible card. */
 const NO_SCROLL_ANCHORING = { disabled: true };
+/**
+ * FlashList can recycle a tall card as soon as a shorter neighbour is 60% of this distance above
+ * the viewport. At the default of 250, the tall card is still visible then.
+ */
+const DRAW_DISTANCE = 650;
 
 // These are module-level functions, because FlashList re-renders every card when they change.
 function renderNote({ item }) {
@@ -43,7 +48,7 @@ export default function HistoryList({ filter, isSearching, header }) {
     const { refreshFromServer, showToast } = useActions();
     const isHistoryLocked = useAppStore(selectIsHistoryLocked);
     const isGateLocked = useAppStore(selectIsLocked);
-    const history = useHistoryList(filter);
+    const history = usePagedHistory(filter);
     const listRef = useRef(null);
     const canLoadMore = history.hasMore && history.status === 'ready' && !isHistoryLocked;
 
@@ -67,6 +72,7 @@ export default function HistoryList({ filter, isSearching, header }) {
             renderItem={renderNote}
             keyExtractor={getNoteKey}
             CellRendererComponent={HistoryCell}
+            drawDistance={DRAW_DISTANCE}
             onEndReached={canLoadMore ? history.loadMore : null}
             onEndReachedThreshold={1}
             maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

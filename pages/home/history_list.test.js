@@ -8,6 +8,7 @@ import { pressButton, pressRadio, runAndSettle } from '../../tests/support/rende
 import { buildReadNote, buildWrittenNote } from '../../tests/support/sample_notes';
 import { START_TIME } from '../../tests/support/test_phone';
 import HistoryCell from './history_cell';
+import { NOTES_PER_PAGE } from './use_paged_history';
 
 const TRAIN_NOTE = buildReadNote();
 const SHEETS_NOTE = buildReadNote({
@@ -27,6 +28,7 @@ const PAGED_HISTORY = [
     ...createSampleHistory({ dayCount: 45, now: new Date(START_TIME) }),
     OLD_NOTE,
 ];
+const YEAR_OF_HISTORY = createSampleHistory({ dayCount: 365, now: new Date(START_TIME) });
 
 function queryCards() {
     return screen.queryAllByRole('button', { name: /^I’m grateful for/ });
@@ -158,6 +160,23 @@ describe('with an unloaded page', () => {
         await searchNotes('zeppelin');
 
         expect(screen.getByRole('button', { name: /a zeppelin/ })).toBeOnTheScreen();
+    });
+
+    test('a search lists only the first page of its matches', async () => {
+        await renderHome({ notes: YEAR_OF_HISTORY });
+
+        await searchNotes('e');
+
+        expect(getList().props.data).toHaveLength(NOTES_PER_PAGE);
+    });
+
+    test('the end of the list adds the next page of matches', async () => {
+        await renderHome({ notes: YEAR_OF_HISTORY });
+        await searchNotes('e');
+
+        await runAndSettle(() => fireEvent(getList(), 'endReached'));
+
+        expect(getList().props.data.length).toBeGreaterThan(NOTES_PER_PAGE);
     });
 
     test('a search can be retried after older notes failed to load', async () => {

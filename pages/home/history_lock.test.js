@@ -67,6 +67,16 @@ test('the background locks a search with its query', async () => {
     expect(queryNoteContent()).toHaveLength(0);
 });
 
+test('unlocking does not reopen a search', async () => {
+    const phone = await renderUnlockedHome();
+    await searchNotes('train');
+    await leaveAndReturn(phone);
+
+    await pressButton('Unlock notes');
+
+    expect(screen.queryByRole('searchbox')).toBeNull();
+});
+
 test('the background locks an open Note detail', async () => {
     const phone = await renderUnlockedHome();
     await pressButton(/quiet train ride/);

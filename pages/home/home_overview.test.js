@@ -45,6 +45,15 @@ test('a note held for self-harm leads to the helpline of the phone’s region', 
     expect(phone.links.openedUrls).toEqual(['tel:116123']);
 });
 
+test('the support sheet closes when a gate opens on top of Home', async () => {
+    const phone = await renderHomeAfterSharing(SELF_HARM_BODY);
+    await pressButton('Find support');
+
+    await leaveAndReturn(phone, () => phone.clock.setTime('2027-01-09T07:00'));
+
+    expect(screen.queryByText(/^Call \d/, { includeHiddenElements: true })).toBeNull();
+});
+
 test('a declined offer of support does not return after a relaunch', async () => {
     const phone = await renderHomeAfterSharing(SELF_HARM_BODY);
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import HelplineSheet from '../../components/helpline_sheet';
 import IconButton from '../../components/icon_button';
@@ -23,6 +23,13 @@ export default function HomeScreen({ navigation }) {
     const refreshIfDue = useThrottledRefresh();
 
     useEffect(() => navigation.addListener('focus', refreshIfDue), [navigation, refreshIfDue]);
+
+    // A gate can open on top of Home at any time, and a native modal would stay above it.
+    const closeModals = useEffectEvent(() => {
+        setIsSupportSheetVisible(false);
+        selectionFlow.disclosureProps.onDecline();
+    });
+    useEffect(() => navigation.addListener('blur', () => closeModals()), [navigation]);
 
     const screenHeader = isSearching ? (
         <SearchHeader

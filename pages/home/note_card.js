@@ -9,7 +9,9 @@ import { useAppStore } from '../../state/hooks/app_context';
 import { useDateFormatters } from '../../state/hooks/use_date_formatters';
 import { selectToday } from '../../state/selectors';
 import { useAppTheme } from '../../theme/app_theme';
+import { useFontScale } from '../../theme/layout';
 import { RADII, SPACING } from '../../theme/spacing';
+import { TYPOGRAPHY } from '../../theme/typography';
 import { chooseTint, getCaption } from './note_card_content';
 
 const ICON_SIZE = 16;
@@ -19,10 +21,11 @@ export default function NoteCard({ note }) {
     const { colors } = useAppTheme();
     const { formatRelativeDate } = useDateFormatters();
     const today = useAppStore(selectToday);
+    const captionLineHeight = TYPOGRAPHY.captionStrong.lineHeight * useFontScale();
     const caption = getCaption(note);
     const backgroundColor = note.isFlagged
         ? colors.surfaceMuted
-        : chooseTint(note.id, colors.noteTints);
+        : chooseTint(note.date, colors.noteTints);
 
     return (
         <Touchable
@@ -31,7 +34,9 @@ export default function NoteCard({ note }) {
         >
             {!note.isFlagged && <NoteText text={note.text} style={styles.text} />}
             <View style={[styles.row, styles.caption]}>
-                <Icon name={caption.iconName} size={ICON_SIZE} style={styles.captionIcon} />
+                <View style={[styles.captionIcon, { height: captionLineHeight }]}>
+                    <Icon name={caption.iconName} size={ICON_SIZE} />
+                </View>
                 <AppText variant="captionStrong" style={styles.label}>
                     {caption.label}
                 </AppText>
@@ -55,7 +60,7 @@ const styles = StyleSheet.create({
     text: { marginBottom: SPACING.md },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     // The icon stays beside the first line of a label that wraps.
-    caption: { alignItems: 'baseline' },
-    captionIcon: { top: 2 },
+    caption: { alignItems: 'flex-start' },
+    captionIcon: { justifyContent: 'center' },
     label: { flex: 1 },
 });

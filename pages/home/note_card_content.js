@@ -1,4 +1,5 @@
 import { getStatusBadge } from '../../components/written_note_status';
+import { getDayIndex } from '../../domain/calendar_date';
 import { formatCount } from '../../domain/formatters';
 import { countReactions } from '../../domain/notes';
 
@@ -28,7 +29,7 @@ export function getCaption(note) {
     return note.kind === 'read' ? getReadNoteCaption(note) : getWrittenNoteCaption(note);
 }
 
-export function chooseTint(noteId, tints) {
-    const checksum = [...noteId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-    return tints[checksum % tints.length];
+/** Consecutive days take consecutive tints, so that adjacent cards differ. */
+export function chooseTint(date, tints) {
+    return tints[getDayIndex(date) % tints.length];
 }

@@ -1,5 +1,5 @@
 import { buildReadNote, buildWrittenNote } from '../../tests/support/sample_notes';
-import { getCaption } from './note_card_content';
+import { chooseTint, getCaption } from './note_card_content';
 
 const reactionCounts = { smile: 2, needed: 1, same: 0 };
 
@@ -22,4 +22,11 @@ test.each([
     ['Archive copy', { status: 'queued', isImported: true }],
 ])('getCaption returns "%s" for a written note with %j', (expectedLabel, fields) => {
     expect(getCaption(buildWrittenNote(fields)).label).toBe(expectedLabel);
+});
+
+test('chooseTint returns different tints for consecutive days', () => {
+    const tints = ['peach', 'green', 'blue'];
+    const dates = ['2026-12-30', '2026-12-31', '2027-01-01'];
+
+    expect(new Set(dates.map((date) => chooseTint(date, tints)))).toEqual(new Set(tints));
 });

@@ -11,14 +11,14 @@ export function useHistoryFilter() {
     const isGateLocked = useAppStore(selectIsLocked);
     const [wasGateLocked, setWasGateLocked] = useState(isGateLocked);
     const [filter, setFilter] = useState(INITIAL_FILTER);
-    const [isSearchOpen, setIsSearchOpen] = useState(false);
+    const [isSearching, setIsSearching] = useState(false);
 
     function changeFilter(changes) {
         setFilter((currentFilter) => ({ ...currentFilter, ...changes }));
     }
 
     function closeSearch() {
-        setIsSearchOpen(false);
+        setIsSearching(false);
         changeFilter({ query: '' });
     }
 
@@ -27,12 +27,16 @@ export function useHistoryFilter() {
         setWasGateLocked(isGateLocked);
         closeSearch();
     }
+    // Otherwise an unlock on another screen would remount the field, which opens the keyboard.
+    if (isSearching && isHistoryLocked) {
+        closeSearch();
+    }
 
     return {
         filter,
         changeFilter,
-        isSearching: isSearchOpen && !isHistoryLocked,
-        openSearch: () => setIsSearchOpen(true),
+        isSearching,
+        openSearch: () => setIsSearching(true),
         closeSearch,
     };
 }
