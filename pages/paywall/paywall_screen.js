@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Envelope from '../../components/envelope';
 import HeroScreen from '../../components/hero_screen';
 import IconButton from '../../components/icon_button';
+import ListSection from '../../components/list_section';
 import ScreenIntro from '../../components/screen_intro';
 import { useIsShortScreen } from '../../components/use_is_short_screen';
 import { useGateNavigation } from '../../navigation/use_gate_navigation';
@@ -35,7 +36,13 @@ export default function PaywallScreen() {
                 {/* On a short screen the benefits come last, so that the price needs no scrolling. */}
                 {!isShortScreen && <BenefitList />}
                 <PurchasePanel onSubscribed={openHome} />
-                {isShortScreen && <BenefitList />}
+                {isShortScreen && (
+                    <ListSection title="What you get">
+                        <View style={styles.benefits}>
+                            <BenefitList />
+                        </View>
+                    </ListSection>
+                )}
             </HeroScreen>
         </AppThemeProvider>
     );
@@ -43,4 +50,5 @@ export default function PaywallScreen() {
 
 const styles = StyleSheet.create({
     closeButton: { position: 'absolute', top: SPACING.xs, right: SPACING.sm },
+    benefits: { padding: SPACING.lg, paddingBottom: SPACING.sm },
 });

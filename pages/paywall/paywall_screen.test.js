@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { billing as releaseBilling } from '../../services/billing';
-import { pressButton } from '../../tests/support/render_app';
+import { pressButton, runAndSettle } from '../../tests/support/render_app';
 import { renderPaywall } from '../../tests/support/setup_steps';
 import { createTestPhone } from '../../tests/support/test_phone';
 
@@ -104,12 +104,33 @@ test('restoring without a subscription says that there is nothing to restore', a
     expect(screen.getByText(/^Nothing to restore/)).toBeOnTheScreen();
 });
 
-test('a restore that fails shows an error', async () => {
-    await renderPaywallWithResult('restorePurchases', 'error');
+test.each([
+    ['error', /couldn’t look up your purchases/],
+    ['cancelled', /^Restore cancelled/],
+])('a restore with result %s shows its message', async (result, expectedMessage) => {
+    await renderPaywallWithResult('restorePurchases', result);
 
     await pressButton('Restore');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t look up your purchases/);
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a purchase that succeeds after the paywall was closed does not navigate', async () => {
+    const phone = createTestPhone();
+    const { purchaseSubscription } = phone.billing;
+    let resolvePurchase;
+    phone.billing.purchaseSubscription = () =>
+        new Promise((resolve) => {
+            resolvePurchase = resolve;
+        });
+    await renderPaywall(phone);
+    await pressButton('Subscribe');
+    await pressButton('Close');
+    await pressButton('Settings');
+
+    await runAndSettle(() => resolvePurchase(purchaseSubscription()));
+
+    expect(screen.getByRole('button', { name: 'Manage subscription' })).toBeOnTheScreen();
 });
 
 test('Close opens Home without a subscription', async () => {

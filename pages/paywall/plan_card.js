@@ -66,6 +66,7 @@ function createStyles({ colors }) {
             flexWrap: 'wrap',
             alignItems: 'center',
             justifyContent: 'space-between',
+            rowGap: SPACING.xs,
         },
         price: { flexShrink: 1 },
         badge: {

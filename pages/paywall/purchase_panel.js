@@ -1,3 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+
 import Button from '../../components/button';
 import FooterLink from '../../components/footer_link';
 import LegalFooter from '../../components/legal_footer';
@@ -7,17 +10,28 @@ import { useOffer } from '../../state/hooks/use_offer';
 import PlanCard from './plan_card';
 import { useStoreRequest } from './use_store_request';
 
-function getOfferErrorMessage(reason) {
-    return reason === 'storeNotConfigured'
-        ? 'Subscriptions aren’t available in this version of Dawnpost.'
-        : 'Check your connection and try again.';
-}
+const STORE_UNREACHABLE = {
+    title: 'Couldn’t reach the store',
+    message: 'Check your connection and try again.',
+};
+const STORE_NOT_CONFIGURED = {
+    title: 'You can’t subscribe yet',
+    message: 'Subscriptions aren’t available in this version of Dawnpost.',
+};
 
 export default function PurchasePanel({ onSubscribed }) {
     const { result, offer, reason, reloadOffer } = useOffer();
-    const request = useStoreRequest({ onSuccess: onSubscribed });
-    const { notice, isPurchasing, isRestoring } = request;
+    const request = useStoreRequest();
+    const isFocused = useIsFocused();
+    const { notice, isPurchasing, isRestoring, hasSucceeded } = request;
     const hasOfferFailed = !offer && result !== 'loading';
+    // A gate can replace the paywall during a request, and must not be closed by its result.
+    useEffect(() => {
+        if (hasSucceeded && isFocused) {
+            onSubscribed();
+        }
+    }, [hasSucceeded, isFocused, onSubscribed]);
+
     // Notice announces only errors by itself.
     useAnnouncement(notice?.kind === 'info' ? notice.message : null);
 
@@ -26,8 +40,9 @@ export default function PurchasePanel({ onSubscribed }) {
             {hasOfferFailed ? (
                 <Notice
                     kind="error"
-                    title="Couldn’t reach the store"
-                    message={getOfferErrorMessage(reason)}
+                    {...(reason === 'storeNotConfigured'
+                        ? STORE_NOT_CONFIGURED
+                        : STORE_UNREACHABLE)}
                 />
             ) : (
                 <PlanCard offer={offer} />
