@@ -125,10 +125,10 @@ describe('subscription', () => {
     });
 
     test.each([
-        ['success', 'This store account has no active subscription.'],
-        ['cancelled', 'Restore cancelled'],
-        ['error', 'We couldn’t reach the store. Please try again.'],
-    ])('a restore with result %s and no subscription shows "%s"', async (result, message) => {
+        ['success', /^Nothing to restore/],
+        ['cancelled', /^Restore cancelled/],
+        ['error', /couldn’t look up your purchases/],
+    ])('a restore with result %s and no subscription shows %s', async (result, message) => {
         const phone = await renderSettings({ isSubscribed: false });
         phone.billing.setResult('restorePurchases', result);
 

@@ -1,16 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import AppText from '../../../components/app_text';
 import Card from '../../../components/card';
 import FeatureRow from '../../../components/feature_row';
 import { SPACING } from '../../../theme/spacing';
+import BackupBanner from './backup_banner';
 
 export default function ImportGuide() {
     return (
         <>
-            <AppText color="textMuted">
-                Bring back your history from a file that you exported from Dawnpost.
-            </AppText>
+            <BackupBanner
+                title="Bring your notes back"
+                message="From a file you exported from Dawnpost"
+            />
             <Card style={styles.card}>
                 <FeatureRow
                     iconName="playlist-plus"

@@ -54,3 +54,27 @@ test('"Dismiss" removes the failure message', async () => {
 
     expect(screen.queryByRole('alert')).toBeNull();
 });
+
+test.each([
+    ['a successful', SIX_DAY_BACKUP, '10 notes added'],
+    ['a failed', '{ "shoppingList": [] }', /isn’t a Dawnpost export/],
+])(
+    '%s import is reported on a gate that opened after Android’s picker',
+    async (_, content, expectedText) => {
+        const phone = await renderSettings();
+        const { pickFile } = phone.files;
+        phone.files.setPickedFile(content);
+        phone.files.pickFile = (options) => {
+            phone.appState.setStatus('background');
+            phone.clock.setTime('2027-01-08T07:00');
+            phone.appState.setStatus('active');
+            return pickFile(options);
+        };
+        await pressButton('Import notes');
+
+        await pressButton('Choose a file');
+
+        expect(screen.getByRole('button', { name: 'Tap to break the seal' })).toBeOnTheScreen();
+        expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+);

@@ -8,6 +8,15 @@ import { useActions, useAppStore } from '../../../state/hooks/app_context';
 import TimeChangeNotice from '../time_change_notice';
 import EditorScreen from './editor_screen';
 
+function describeStart({ lockedCycle, nextCycle }) {
+    if (lockedCycle) {
+        return 'Changes start after the gate that’s waiting now.';
+    }
+    return nextCycle
+        ? 'Changes start after your next gate.'
+        : 'Your apps will lock at these times once your gates are on.';
+}
+
 export default function TimesScreen() {
     const { saveGateTimes } = useActions();
     const gate = useAppStore((state) => state.gate);
@@ -19,7 +28,7 @@ export default function TimesScreen() {
     return (
         <EditorScreen
             title="Gate times"
-            description="The gate that’s locked or next keeps its time."
+            description={describeStart(gate)}
             saveLabel="Save times"
             hasChanges={!shallow(times, savedTimes)}
             isValid={isValid}

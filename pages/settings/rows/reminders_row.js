@@ -6,7 +6,7 @@ function describeReminders({ isOn, permission }) {
     if (permission === 'denied') {
         return 'Off in your phone’s settings';
     }
-    return isOn ? 'One at each gate' : 'Your apps still lock on time';
+    return isOn ? 'One at each gate' : 'Gates work without them';
 }
 
 export default function RemindersRow({ onPermissionDenied }) {
