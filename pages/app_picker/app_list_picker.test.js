@@ -8,8 +8,6 @@ const APPS = [
     { packageName: 'com.example.flock', label: 'Flock', category: 'social' },
 ];
 
-jest.useFakeTimers();
-
 async function renderPicker({ listApps = async () => APPS, initialPackageNames = [] } = {}) {
     const onClose = jest.fn();
     await renderAsync(

@@ -5,6 +5,7 @@ import Icon from '../../components/icon';
 import IconTile from '../../components/icon_tile';
 import Touchable from '../../components/touchable';
 import { useThemedStyles } from '../../theme/app_theme';
+import { useHasLargeText } from '../../theme/layout';
 import { RADII, SPACING } from '../../theme/spacing';
 
 const ICON_SIZE = 40;
@@ -12,6 +13,13 @@ const ICON_SIZE = 40;
 /** Consecutive rows draw one card, which `isFirst` opens and `isLast` closes. */
 export default function AppRow({ app, isSelected, isFirst, isLast, onPress }) {
     const styles = useThemedStyles(createStyles);
+    // A large label needs the icon's width, or it breaks inside a word.
+    const hasIcon = !useHasLargeText();
+    const icon = app.iconUri ? (
+        <Image aria-hidden source={{ uri: app.iconUri }} style={styles.icon} />
+    ) : (
+        <IconTile iconName="apps" tone="neutral" size={ICON_SIZE} />
+    );
 
     return (
         <Touchable
@@ -22,11 +30,7 @@ export default function AppRow({ app, isSelected, isFirst, isLast, onPress }) {
             style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
             pressedStyle={styles.pressed}
         >
-            {app.iconUri ? (
-                <Image aria-hidden source={{ uri: app.iconUri }} style={styles.icon} />
-            ) : (
-                <IconTile iconName="apps" tone="neutral" size={ICON_SIZE} />
-            )}
+            {hasIcon && icon}
             <AppText numberOfLines={2} style={styles.label}>
                 {app.label}
             </AppText>
@@ -34,7 +38,7 @@ export default function AppRow({ app, isSelected, isFirst, isLast, onPress }) {
                 name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
                 color={isSelected ? 'accent' : 'textMuted'}
             />
-            {!isLast && <View style={styles.divider} />}
+            {!isLast && <View style={[styles.divider, hasIcon && styles.insetDivider]} />}
         </Touchable>
     );
 }
@@ -67,11 +71,12 @@ function createStyles({ colors }) {
         label: { flex: 1, minWidth: 0 },
         divider: {
             position: 'absolute',
-            start: SPACING.lg + ICON_SIZE + SPACING.md,
+            start: SPACING.lg,
             end: SPACING.lg,
             bottom: 0,
             height: 1,
             backgroundColor: colors.border,
         },
+        insetDivider: { start: SPACING.lg + ICON_SIZE + SPACING.md },
     });
 }

@@ -24,9 +24,11 @@ function listUnavailableApps(apps, initialPackageNames) {
 /** Returns the apps that match `query` as SectionList sections, each sorted by label. */
 export function buildAppSections({ apps, initialPackageNames, query }) {
     const searchText = normaliseSearchText(query);
+    // One collator for the whole sort, which `localeCompare` would create for each comparison.
+    const collator = new Intl.Collator();
     const matchingApps = [...apps, ...listUnavailableApps(apps, initialPackageNames)]
         .filter((app) => normaliseSearchText(app.label).includes(searchText))
-        .sort((first, second) => first.label.localeCompare(second.label));
+        .sort((first, second) => collator.compare(first.label, second.label));
 
     return Object.entries(CATEGORY_TITLES)
         .map(([category, title]) => ({

@@ -5,15 +5,16 @@ const LOADING_STATE = { apps: null, error: null };
 /** Both `apps` and `error` are null while `listApps` is pending. */
 export function useInstalledApps(listApps) {
     const [state, setState] = useState(LOADING_STATE);
+    const isLoading = state.apps === null && state.error === null;
 
     useEffect(() => {
-        if (state === LOADING_STATE) {
+        if (isLoading) {
             listApps().then(
                 (apps) => setState({ apps, error: null }),
                 (error) => setState({ apps: null, error }),
             );
         }
-    }, [listApps, state]);
+    }, [isLoading, listApps]);
 
     return { ...state, reloadApps: () => setState(LOADING_STATE) };
 }

@@ -15,6 +15,8 @@ import ReactionSection from './reaction_section';
 export default function ReadNote({ note }) {
     const [isFlagPromptVisible, setIsFlagPromptVisible] = useState(false);
     const [isExpanded, setIsExpanded] = useState(false);
+    // An imported note accepts no reaction, so it only shows one that it already has.
+    const hasReactionSection = !note.isFlagged && (!note.isImported || note.reaction !== null);
 
     const letterActions = (
         <>
@@ -61,7 +63,7 @@ export default function ReadNote({ note }) {
                         />
                     </Card>
                 )}
-                {!note.isFlagged && <ReactionSection note={note} />}
+                {hasReactionSection && <ReactionSection note={note} />}
             </NoteFrame>
             <FlagPrompt
                 note={note}

@@ -100,6 +100,12 @@ test('a flagged note can be expanded', async () => {
     expect(screen.getByText(TEXT_PATTERN)).toBeOnTheScreen();
 });
 
+test('an imported note without a reaction shows no reaction buttons', async () => {
+    await openEarlierNote({ isImported: true });
+
+    expect(screen.queryByRole('radio')).toBeNull();
+});
+
 test('an imported note is hidden without a request', async () => {
     const phone = await openEarlierNote({ isImported: true });
 

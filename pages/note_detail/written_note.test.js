@@ -19,11 +19,10 @@ async function openStoredNote(fields) {
 }
 
 describe('the status', () => {
-    test('of a private note needs no request', async () => {
-        const phone = await openStoredNote({ visibility: 'private' });
+    test('of a private note says that it stays on the phone', async () => {
+        await openStoredNote({ visibility: 'private' });
 
         expect(screen.getByText(/It never leaves this phone/)).toBeOnTheScreen();
-        expect(phone.server.requests).toEqual([]);
     });
 
     test('of a note shared offline says when it will be sent', async () => {
@@ -53,6 +52,12 @@ describe('the status', () => {
         expect(screen.getByText('Archive copy')).toBeOnTheScreen();
         expect(screen.getByText(/Deleting it removes only this copy/)).toBeOnTheScreen();
     });
+});
+
+test('opening a private note sends no request', async () => {
+    const phone = await openStoredNote({ visibility: 'private' });
+
+    expect(phone.server.requests).toEqual([]);
 });
 
 test('opening an approved note fetches its reaction counts', async () => {

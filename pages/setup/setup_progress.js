@@ -20,7 +20,7 @@ export default function SetupProgress({ step }) {
             style={styles.track}
         >
             {STEPS.map((name, index) => (
-                <View key={name} style={[styles.segment, index < stepNumber && styles.reached]} />
+                <View key={name} style={[styles.segment, index < stepNumber && styles.filled]} />
             ))}
         </View>
     );
@@ -35,6 +35,6 @@ function createStyles({ colors }) {
             borderRadius: RADII.round,
             backgroundColor: colors.border,
         },
-        reached: { backgroundColor: colors.accent },
+        filled: { backgroundColor: colors.accent },
     });
 }
