@@ -35,7 +35,16 @@ export default async function serveApp() {
     console.log('Exporting the browser build. The first export takes a few minutes.');
     const outputDirectory = await mkdtemp(path.join(tmpdir(), 'dawnpost-web-'));
     // --dev keeps the warnings of React and React Native Web, which fail a test.
-    runExpoExport(['--dev', '--platform', 'web', '--output-dir', outputDirectory, 'dev']);
+    // --no-minify keeps the component names that React Navigation checks in development.
+    runExpoExport([
+        '--dev',
+        '--no-minify',
+        '--platform',
+        'web',
+        '--output-dir',
+        outputDirectory,
+        'dev',
+    ]);
 
     const staticServer = createStaticServer(outputDirectory).listen(0, '127.0.0.1');
     await once(staticServer, 'listening');
