@@ -1,5 +1,5 @@
 import { toCalendarDate } from './calendar_date';
-import { findUpcomingCycle, getLockTime } from './gate_schedule';
+import { createSchedule, findUpcomingCycle, getLockTime } from './gate_schedule';
 
 /**
  * The first gate that valid `times` would lock after `now`.
@@ -7,7 +7,7 @@ import { findUpcomingCycle, getLockTime } from './gate_schedule';
  * @returns {{ dayText: 'today' | 'tonight' | 'tomorrow', lockAt: Date }}
  */
 export function getFirstGate(times, now) {
-    const schedule = { times, pendingChange: null };
+    const schedule = createSchedule(times);
     const cycle = findUpcomingCycle(schedule, now);
     const sameDayText = cycle.kind === 'night' ? 'tonight' : 'today';
     return {

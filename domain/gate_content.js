@@ -2,17 +2,17 @@ import bundledNotes from '../assets/content/bundled_notes.json';
 import questions from '../assets/content/questions.json';
 import { getDayIndex } from './calendar_date';
 
-function pickForDate(items, date) {
+function selectItemForDate(items, date) {
     return items[Math.abs(getDayIndex(date)) % items.length];
 }
 
 export function getQuestion(date) {
-    return pickForDate(questions, date);
+    return selectItemForDate(questions, date);
 }
 
 /** For the practice gate and the plain gate, which keep no record of what was read. */
 export function getBundledNoteForDate(date) {
-    return pickForDate(bundledNotes, date);
+    return selectItemForDate(bundledNotes, date);
 }
 
 /**

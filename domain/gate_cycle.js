@@ -5,7 +5,7 @@ import { DEFAULT_SCHEDULE, applyDueChange, findLatestCycle, getLockTime } from '
 /** The system can deliver a scheduled lock shortly before its time. */
 const EARLY_LOCK_TOLERANCE_MS = 60 * 1000;
 
-/** Gates are at most 23 hours apart, plus DST. A longer wait means that the clock moved back. */
+/** Gates are at most 23 hours apart, plus DST. A longer gap means that the clock moved back. */
 const MAX_OPEN_DURATION_MS = 26 * 60 * 60 * 1000;
 
 /** A cycle is pending as `nextCycle`, locked as `lockedCycle` and passed as `passedCycleId`. */
@@ -19,7 +19,7 @@ export const INITIAL_GATE = {
     nextCycle: null,
     lockedCycle: null,
     passedCycleId: null,
-    /** The shield that the last pass earned the removal of. Any other shield needs a gate. */
+    /** The shield that was active at the last pass. Any other shield needs a gate. */
     passedShieldId: null,
 };
 

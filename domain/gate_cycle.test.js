@@ -71,15 +71,20 @@ test('passing a superseded cycle leaves the newer one locked', () => {
     ).toBe('2027-01-08-night');
 });
 
-test('a lapse keeps the locked cycle and adds no newer one', () => {
-    const lockedGate = advanceTo(createOpenGate(), '2027-01-08T07:00Z');
+describe('a lapse while locked', () => {
+    function advancePastLapse() {
+        const lockedGate = advanceTo(createOpenGate(), '2027-01-08T07:00Z');
+        const entitlement = { ...ENTITLEMENT, active: false };
+        return advanceTo({ ...lockedGate, entitlement }, '2027-01-08T22:00Z');
+    }
 
-    const gate = advanceTo(
-        { ...lockedGate, entitlement: { ...ENTITLEMENT, active: false } },
-        '2027-01-08T22:00Z',
-    );
+    test('keeps the locked cycle', () => {
+        expect(advancePastLapse().lockedCycle.id).toBe('2027-01-08-morning');
+    });
 
-    expect(gate).toMatchObject({ lockedCycle: { id: '2027-01-08-morning' }, nextCycle: null });
+    test('leaves no pending cycle', () => {
+        expect(advancePastLapse().nextCycle).toBeNull();
+    });
 });
 
 test('setting the clock back does not unlock', () => {

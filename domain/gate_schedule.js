@@ -5,10 +5,11 @@ const MINUTES_PER_DAY = 24 * 60;
 const MIN_GAP_MINUTES = 60;
 
 /** `pendingChange` is null, or `{ times, firstCycleId }` while new times have not started yet. */
-export const DEFAULT_SCHEDULE = {
-    times: { morningTime: '07:00', nightTime: '21:30' },
-    pendingChange: null,
-};
+export function createSchedule(times) {
+    return { times, pendingChange: null };
+}
+
+export const DEFAULT_SCHEDULE = createSchedule({ morningTime: '07:00', nightTime: '21:30' });
 
 function toMinuteOfDay(parameterName, timeOfDay) {
     const match = /^([01]\d|2[0-3]):([0-5]\d)$/.exec(timeOfDay);
@@ -73,7 +74,7 @@ export function getPendingChangeStart(schedule) {
  * time would already have passed keeps its old time, so that no gate is skipped.
  */
 export function changeTimes(schedule, newTimes, { fixedCycle, now }) {
-    const newSchedule = { times: newTimes, pendingChange: null };
+    const newSchedule = createSchedule(newTimes);
     if (!fixedCycle) {
         return newSchedule;
     }
@@ -82,7 +83,7 @@ export function changeTimes(schedule, newTimes, { fixedCycle, now }) {
         return newSchedule;
     }
 
-    const oldSchedule = { times, pendingChange: null };
+    const oldSchedule = createSchedule(times);
     const hasNewTimePassed = (cycle) =>
         getLockTime(newSchedule, cycle) <=
         Math.max(now, getLockTime(oldSchedule, getPrecedingCycle(cycle)));
@@ -100,5 +101,5 @@ export function applyDueChange(schedule, now) {
     if (!changeStart || changeStart.lockAt > now) {
         return schedule;
     }
-    return { times: schedule.pendingChange.times, pendingChange: null };
+    return createSchedule(schedule.pendingChange.times);
 }

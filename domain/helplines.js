@@ -1,6 +1,6 @@
 import helplineByRegionCode from '../assets/content/helplines.json';
 
-export const HELPLINE_DIRECTORY = {
+const HELPLINE_DIRECTORY = {
     name: 'Find A Helpline',
     phoneNumber: null,
     url: 'https://findahelpline.com',

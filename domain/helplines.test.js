@@ -1,5 +1,5 @@
 import helplineByRegionCode from '../assets/content/helplines.json';
-import { getHelpline, HELPLINE_DIRECTORY } from './helplines';
+import { getHelpline } from './helplines';
 
 test('getHelpline returns the regional number with a dialable URL', () => {
     expect(getHelpline('GB')).toEqual({
@@ -10,7 +10,7 @@ test('getHelpline returns the regional number with a dialable URL', () => {
 });
 
 test.each(['AQ', null])('getHelpline returns the directory for regionCode %s', (regionCode) => {
-    expect(getHelpline(regionCode)).toBe(HELPLINE_DIRECTORY);
+    expect(getHelpline(regionCode).url).toBe('https://findahelpline.com');
 });
 
 test.each(Object.entries(helplineByRegionCode))(

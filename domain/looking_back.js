@@ -21,8 +21,8 @@ export function getLookingBackDates(today) {
     }));
 }
 
-/** A note that was refused, or written in a crisis, is not shown unprompted. */
-function isWorthRevisiting(note) {
+/** A rejected note, or one held for self-harm, is not shown unprompted. */
+function isEligibleNote(note) {
     return (
         note.kind === 'written' &&
         note.status !== 'rejected' &&
@@ -34,7 +34,7 @@ function isWorthRevisiting(note) {
 export function findLookingBack(notes, today) {
     for (const { period, date } of getLookingBackDates(today)) {
         const note = notes.find(
-            (candidate) => candidate.date === date && isWorthRevisiting(candidate),
+            (candidate) => candidate.date === date && isEligibleNote(candidate),
         );
         if (note) {
             return { period, note };

@@ -77,7 +77,7 @@ export function findNewNotes(notes, candidates) {
     return [...candidatesById.values()];
 }
 
-/** Merges by id, newest first. A note that is already in `notes` wins. */
+/** Merges by id, newest first. For an id in both lists, it keeps the note from `notes`. */
 export function mergeNotes(notes, candidates) {
     return notes.concat(findNewNotes(notes, candidates)).sort(compareNewestFirst);
 }

@@ -1,5 +1,5 @@
 import { getFollowingCycle } from './cycle';
-import { changeTimes, getLockTime, getPendingChangeStart } from './gate_schedule';
+import { changeTimes, createSchedule, getLockTime, getPendingChangeStart } from './gate_schedule';
 
 /** The schedule that saving `times` at `now` gives. The locked or next gate keeps its time. */
 export function getChangedSchedule({ schedule, lockedCycle, nextCycle }, times, now) {
@@ -16,7 +16,7 @@ export function findFirstMovedGate(schedule) {
     if (!changeStart) {
         return null;
     }
-    const oldLockAt = getLockTime({ ...schedule, pendingChange: null }, changeStart.cycle);
+    const oldLockAt = getLockTime(createSchedule(schedule.times), changeStart.cycle);
     if (oldLockAt.getTime() !== changeStart.lockAt.getTime()) {
         return changeStart;
     }

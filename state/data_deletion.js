@@ -23,8 +23,8 @@ async function eraseLocalData(context, { entitlement, passedShieldId }) {
 }
 
 /**
- * Erases the phone at once. The server's copies go after any request that is in flight, or when
- * the phone is next online. On success the navigator returns to Welcome.
+ * Erases local data at once. `DELETE /me` follows any request that is in flight, or the next
+ * reconnect. On success the navigator returns to Welcome.
  * @returns {Promise<'success' | 'locked' | 'unauthenticated' | 'failed'>}
  */
 export async function deleteAllData(context) {

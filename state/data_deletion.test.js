@@ -1,5 +1,5 @@
 import {
-    delayUploads,
+    delayRequests,
     launchAtMorningGate,
     launchAtNightGate,
     launchSetUpApp,
@@ -42,15 +42,35 @@ test('the old credentials are removed once the server has deleted their writer',
     expect([...app.phone.secureStore.items.keys()]).toEqual([]);
 });
 
-test('the scheduled lock and the selection are cleared', async () => {
+test('the scheduled lock is cancelled', async () => {
     const { phone } = await deleteAllOffline();
 
-    expect(phone.appBlocker.getNativeState()).toMatchObject({ lockAt: null, selectionToken: null });
+    expect(phone.appBlocker.getNativeState().lockAt).toBeNull();
+});
+
+test('the native selection is cleared', async () => {
+    const { phone } = await deleteAllOffline();
+
+    expect(phone.appBlocker.getNativeState().selectionToken).toBeNull();
+});
+
+test('deletion needs no subscription', async () => {
+    const { actions } = await launchSetUpApp({ isSubscribed: false });
+
+    expect(await actions.deleteAllData()).toBe('success');
+});
+
+test('a deletion that is refused while locked erases nothing', async () => {
+    const app = await launchAtMorningGate();
+
+    await app.actions.deleteAllData();
+
+    expect((await restartApp(app)).getState().gate.isSetupComplete).toBe(true);
 });
 
 test('an upload in flight does not outlive the deletion', async () => {
     const app = await launchAtNightGate();
-    delayUploads(app, 3000);
+    delayRequests(app.phone, ['POST'], 3000);
     await writeNightNote(app, 'warm soup', 'shared');
 
     await app.actions.deleteAllData();

@@ -1,6 +1,7 @@
 import { getTimesError } from '../domain/gate_schedule';
 import { getChangedSchedule } from '../domain/time_change';
 import { updateProfile } from './persistence';
+import { selectUsableSelection } from './selectors';
 import { reconcileShield, updateGate, voidRevokedSelection } from './shield';
 
 /** @returns the blocker's permission after the request. */
@@ -24,13 +25,13 @@ export async function requestBlockerPermission(context) {
  */
 export async function chooseApps(context) {
     const { appBlocker, logger } = context.services;
-    const { lockedCycle, selection: currentSelection } = await reconcileShield(context);
+    const { lockedCycle } = await reconcileShield(context);
     if (lockedCycle) {
         return 'locked';
     }
 
     const { result, selection } = await appBlocker
-        .pickApps(currentSelection?.isVoid ? null : currentSelection)
+        .pickApps(selectUsableSelection(context.store.getState()))
         .catch((error) => {
             logger.logError('appBlocker.pickApps failed', error);
             return { result: 'failed' };

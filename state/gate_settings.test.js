@@ -45,3 +45,12 @@ test('new times saved while locked apply to the following gate', async () => {
 
     expect(phone.appBlocker.getNativeState().lockAt).toBe('2027-01-08T23:00:00.000Z');
 });
+
+test('an empty selection keeps the chosen apps', async () => {
+    const { phone, actions, getState } = await launchSetUpApp();
+    phone.appBlocker.setPickerResult({ result: 'empty' });
+
+    await actions.chooseApps();
+
+    expect(getState().gate.selection.appCount).toBe(6);
+});

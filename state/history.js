@@ -3,6 +3,7 @@ import { indexNotes } from '../domain/history_search';
 import { getLookingBackDates } from '../domain/looking_back';
 import { mergeNotes } from '../domain/notes';
 import { persistChange } from './persistence';
+import { selectNote } from './selectors';
 
 const MONTHS_PER_PAGE = 3;
 
@@ -65,7 +66,7 @@ export function loadLookingBack(context) {
 }
 
 export function findNote({ store }, noteId) {
-    return store.getState().notes.find((note) => note.id === noteId);
+    return selectNote(store.getState(), noteId);
 }
 
 /** Adds or replaces a note in the state at once. @returns whether it reached storage. */

@@ -100,7 +100,7 @@ function handleConnectionChange(context, isConnected) {
     }
 }
 
-/** Reacts to time, app state, network, links and notifications. @returns a function that stops. */
+/** Reacts to time, app state, network, links and notifications. @returns `unsubscribe`. */
 export function subscribeToDevice(context) {
     const { network, links, notifier } = context.services;
     updateCurrentMinute(context);

@@ -1,4 +1,5 @@
 import {
+    delayRequests,
     launchAtMorningGate,
     moveClockTo,
     openEnvelope,
@@ -58,10 +59,7 @@ test.each([
     [4100, 'bundled'],
 ])('a reply after %d ms gives a %s note', async (delayMs, expectedSource) => {
     const { phone, actions, getState } = await launchWithServerNotes(1);
-    phone.server.setInterceptor(async (request, handleRequest) => {
-        await new Promise((resolve) => setTimeout(resolve, delayMs));
-        return handleRequest(request);
-    });
+    delayRequests(phone, ['GET'], delayMs);
 
     actions.prepareMorningGate('2027-01-08-morning');
     await advanceTimers(5000);
@@ -133,7 +131,22 @@ describe('a flag while offline', () => {
         expect(app.phone.server.getDeliveries()).toMatchObject([{ isReported: true }]);
     });
 
-    test('keeps server notes away until the report is sent', async () => {
+    test('is reported within the same 4-second timeout as the next note', async () => {
+        const { app } = await flagOffline();
+        await moveClockTo(app, '2027-01-09T07:00');
+        delayRequests(app.phone, ['POST', 'GET'], 2500);
+        await setConnected(app, true);
+
+        app.actions.prepareMorningGate('2027-01-09-morning');
+        await advanceTimers(5000);
+
+        expect(app.getState().morningGate.note).toMatchObject({
+            date: '2027-01-09',
+            source: 'bundled',
+        });
+    });
+
+    test('gives bundled notes until the report is sent', async () => {
         const { app } = await flagOffline();
         app.phone.apiClient.createReport = () =>
             Promise.reject(new TypeError('Network request failed'));

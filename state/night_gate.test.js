@@ -83,17 +83,31 @@ test('a note written after midnight belongs to the previous date', async () => {
     expect((await writeNightNote(app, 'warm soup')).date).toBe('2027-01-08');
 });
 
-test('a note finished after the morning time is saved, and the morning gate applies', async () => {
-    const { phone, actions, getState } = await launchAtNightGate();
-    await actions.editDraft('warm soup');
-    phone.clock.setTime('2027-01-09T07:01');
+describe('a submission after the morning time', () => {
+    async function submitAfterMorningTime() {
+        const { phone, actions, getState } = await launchAtNightGate();
+        await actions.editDraft('warm soup');
+        phone.clock.setTime('2027-01-09T07:01');
+        await actions.submitNightNote(CYCLE_ID);
+        return getState();
+    }
 
-    await actions.submitNightNote(CYCLE_ID);
-
-    expect(getState()).toMatchObject({
-        notes: [{ date: '2027-01-08' }],
-        gate: { lockedCycle: { id: '2027-01-09-morning' } },
+    test('saves its note', async () => {
+        expect((await submitAfterMorningTime()).notes).toMatchObject([{ date: '2027-01-08' }]);
     });
+
+    test('leaves the morning gate locked', async () => {
+        expect((await submitAfterMorningTime()).gate.lockedCycle.id).toBe('2027-01-09-morning');
+    });
+});
+
+test('a rejected note does not lock again', async () => {
+    const app = await launchAtNightGate();
+    await writeNightNote(app, 'the call from @someone', 'shared');
+
+    await restartApp(app);
+
+    expect(app.phone.appBlocker.isAppBlocked()).toBe(false);
 });
 
 test('a note that is already rejected is not announced as sent', async () => {
@@ -105,7 +119,7 @@ test('a note that is already rejected is not announced as sent', async () => {
     expect(app.getState().toast.message).toBe('Saved, but not shared');
 });
 
-test('a failing secure store does not keep the gate closed', async () => {
+test('a failing secure store does not prevent the unlock', async () => {
     const app = await launchAtNightGate();
     app.phone.secureStore.setFailures({ read: true, write: true });
 

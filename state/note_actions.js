@@ -15,14 +15,10 @@ export async function reactToNote(context, noteId, reaction) {
     if (!note || note.reaction === reaction || !canReactToNote(note, toCalendarDate(now))) {
         return;
     }
+    const entry = { type: 'reaction', noteId: note.sourceId, reaction, reactedAt: formatISO(now) };
+    // Both start at once, so that the reaction shows without waiting for the outbox write.
     await Promise.all([
-        isSyncedNote(note) &&
-            enqueueRequest(context, {
-                type: 'reaction',
-                noteId: note.sourceId,
-                reaction,
-                reactedAt: formatISO(now),
-            }),
+        isSyncedNote(note) ? enqueueRequest(context, entry) : null,
         updateNote(context, noteId, { reaction }),
     ]);
 }

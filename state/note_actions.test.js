@@ -1,5 +1,5 @@
 import {
-    delayUploads,
+    delayRequests,
     launchAtMorningGate,
     launchAtNightGate,
     moveClockTo,
@@ -51,13 +51,15 @@ describe('reactions', () => {
     });
 });
 
-test('reacting to a bundled note and flagging it queue nothing', async () => {
+test.each([
+    ['reactToNote', 'smile'],
+    ['flagNote', 'other'],
+])('%s queues nothing for a bundled note', async (actionName, choice) => {
     const app = await launchAtMorningGate();
     await setConnected(app, false);
     const note = await openEnvelope(app);
 
-    await app.actions.reactToNote(note.id, 'smile');
-    await app.actions.flagNote(note.id, 'other');
+    await app.actions[actionName](note.id, choice);
 
     expect(app.getState().outbox).toEqual([]);
 });
@@ -102,7 +104,7 @@ describe('deleting a note', () => {
 
     test('during its upload leaves no copy on the phone or the server', async () => {
         const app = await launchAtNightGate();
-        delayUploads(app, 3000);
+        delayRequests(app.phone, ['POST'], 3000);
 
         await app.actions.deleteNote((await writeNightNote(app, 'warm soup', 'shared')).id);
         await advanceTimers(3000);

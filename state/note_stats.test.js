@@ -33,7 +33,7 @@ describe('"Reached this week"', () => {
     });
 });
 
-test('a refresh fails within 15 seconds while unanswered uploads are ahead of it', async () => {
+test('a refresh fails within 15 seconds while a stalled upload is ahead of it', async () => {
     const app = await launchAtNightGate();
     app.phone.server.setInterceptor(() => new Promise(() => {}));
     await writeNightNote(app, 'warm soup', 'shared');

@@ -18,16 +18,12 @@ export function addOutboxEntry(context, entry) {
 }
 
 /** Removes by identity, so that an entry that replaced `entry` during its request stays. */
-export function removeOutboxEntry(context, entry) {
+export async function removeOutboxEntry(context, entry) {
     const { outbox } = context.store.getState();
-    return (
-        outbox.includes(entry) &&
-        saveDocument(
-            context,
-            'outbox',
-            outbox.filter((other) => other !== entry),
-        )
-    );
+    if (outbox.includes(entry)) {
+        const otherEntries = outbox.filter((other) => other !== entry);
+        await saveDocument(context, 'outbox', otherEntries);
+    }
 }
 
 export function cancelUpload(context, noteId) {

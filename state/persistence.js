@@ -1,14 +1,14 @@
 import { runWithTimeout } from './timeout';
 
-/** Storage that does not answer must not keep a gate closed. */
-export const STORAGE_TIMEOUT_MS = 2000;
+/** A storage call that never settles must not block a gate. */
+const STORAGE_TIMEOUT_MS = 2000;
 
 /**
  * Queues a write that is retried until it succeeds.
  * @returns whether it succeeded within the timeout. It never rejects.
  */
-export function persistChange({ writeQueue, services }, key, write) {
-    return runWithTimeout(STORAGE_TIMEOUT_MS, () => writeQueue.enqueueWrite(key, write)).catch(
+export function persistChange({ writeQueue, services }, key, runWrite) {
+    return runWithTimeout(STORAGE_TIMEOUT_MS, () => writeQueue.enqueueWrite(key, runWrite)).catch(
         (error) => {
             services.logger.logError(`Write timed out for key ${key}`, error);
             return false;
@@ -26,7 +26,7 @@ export function updateProfile(context, changes) {
     return saveDocument(context, 'profile', { ...context.store.getState().profile, ...changes });
 }
 
-/** For the documents that a gate can do without. @returns null when the read fails. */
+/** For the documents that a gate does not require. @returns null when the read fails. */
 export function readOptionalDocument({ storage, services }, name) {
     return runWithTimeout(STORAGE_TIMEOUT_MS, () => storage.readEncryptedDocument(name)).catch(
         (error) => {

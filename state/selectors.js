@@ -13,6 +13,16 @@ export function selectIsLocked(state) {
     return state.gate.lockedCycle !== null;
 }
 
+/** The app selection, or null when there is none or a revocation has voided it. */
+export function selectUsableSelection({ gate }) {
+    return gate.selection?.isVoid ? null : gate.selection;
+}
+
+/** @returns the loaded note, or undefined. */
+export function selectNote(state, noteId) {
+    return state.notes.find((note) => note.id === noteId);
+}
+
 /** Whether an error screen has to offer the plain gate. An unreadable status counts as shielded. */
 export function selectNeedsPlainGate({ blocker }) {
     return blocker.isShieldActive || blocker.failure === 'status';
@@ -21,6 +31,16 @@ export function selectNeedsPlainGate({ blocker }) {
 /** @returns {'none' | 'lapsed' | 'unverified' | 'active'} */
 export function selectSubscriptionStatus(state) {
     return getSubscriptionStatus(state.gate.entitlement, new Date(state.currentMinuteMs));
+}
+
+/** Why the entitlement does not cover the upcoming gate. */
+function getSubscriptionProblem({ schedule, entitlement }, now) {
+    const lockAt = getLockTime(schedule, findUpcomingCycle(schedule, now));
+    const status = getSubscriptionStatus(entitlement, lockAt);
+    if (status === 'none') {
+        return 'notSubscribed';
+    }
+    return status === 'unverified' ? 'unverified' : 'lapsed';
 }
 
 /**
@@ -32,12 +52,7 @@ export function selectLockingProblem({ gate, blocker, currentMinuteMs }) {
         return 'failure';
     }
     if (!gate.nextCycle) {
-        const upcomingCycle = findUpcomingCycle(gate.schedule, new Date(currentMinuteMs));
-        const status = getSubscriptionStatus(
-            gate.entitlement,
-            getLockTime(gate.schedule, upcomingCycle),
-        );
-        return { none: 'notSubscribed', unverified: 'unverified' }[status] ?? 'lapsed';
+        return getSubscriptionProblem(gate, new Date(currentMinuteMs));
     }
     if (blocker.permission !== 'granted') {
         return 'permission';

@@ -58,15 +58,35 @@ test('a store error keeps the cached entitlement', async () => {
     expect(selectLockingProblem(app.getState())).toBeNull();
 });
 
-test('locking stops after 7 days offline', async () => {
-    const app = await launchSetUpApp();
-    await setConnected(app, false);
+describe('after 7 days offline', () => {
+    async function passGateAfterOfflineWeek() {
+        const app = await launchSetUpApp();
+        await setConnected(app, false);
+        await moveClockTo(app, '2027-01-15T07:00');
+        await app.actions.passMorningGate('2027-01-15-morning');
+        await reopenFromBackground(app);
+        return app;
+    }
 
-    await moveClockTo(app, '2027-01-15T07:00');
-    await app.actions.passMorningGate('2027-01-15-morning');
-    await reopenFromBackground(app);
+    test('no lock is scheduled', async () => {
+        const { phone } = await passGateAfterOfflineWeek();
 
-    expect(selectLockingProblem(app.getState())).toBe('unverified');
+        expect(phone.appBlocker.getNativeState().lockAt).toBeNull();
+    });
+
+    test('the entitlement is reported as unverified', async () => {
+        const { getState } = await passGateAfterOfflineWeek();
+
+        expect(selectLockingProblem(getState())).toBe('unverified');
+    });
+
+    test('a reconnect schedules the next lock', async () => {
+        const app = await passGateAfterOfflineWeek();
+
+        await setConnected(app, true);
+
+        expect(app.phone.appBlocker.getNativeState().lockAt).toBe('2027-01-15T21:30:00.000Z');
+    });
 });
 
 test('restoring without a purchase finds nothing', async () => {

@@ -1,11 +1,14 @@
 import {
+    launchAtMorningGate,
     launchAtNightGate,
     moveClockTo,
+    openEnvelope,
+    reopenFromBackground,
     restartApp,
     setConnected,
     writeNightNote,
 } from '../tests/support/headless_app';
-import { advanceTimers } from '../tests/support/timers';
+import { advanceTimers, flushPromises } from '../tests/support/timers';
 
 function createErrorResponse(status) {
     return new Response(JSON.stringify({ code: 'test_error', message: 'test error' }), { status });
@@ -25,6 +28,13 @@ async function shareOffline() {
     return app;
 }
 
+async function shareTwoNotesOffline() {
+    const app = await shareOffline();
+    await moveClockTo(app, '2027-01-09T21:30');
+    await writeNightNote(app, 'fresh bread', 'shared');
+    return app;
+}
+
 test.each([
     [400, 'rejected'],
     [409, 'rejected'],
@@ -35,6 +45,31 @@ test.each([
     const { getState } = await shareWithInterceptor(() => createErrorResponse(status));
 
     expect(getState().notes[0].status).toBe(expectedStatus);
+});
+
+test.each([
+    ['reactToNote', 'smile'],
+    ['flagNote', 'spam'],
+])('status 404 from the API drops the outbox entry of %s', async (actionName, choice) => {
+    const app = await launchAtMorningGate();
+    app.phone.server.addApprovedNote({ text: "I'm grateful for the quiet train ride" });
+    const note = await openEnvelope(app);
+    app.phone.server.setInterceptor(() => createErrorResponse(404));
+
+    await app.actions[actionName](note.id, choice);
+    await flushPromises();
+
+    expect(app.getState().outbox).toEqual([]);
+});
+
+test('status 404 from the API drops the outbox entry of deleteNote', async () => {
+    const { phone, actions, getState } = await shareWithInterceptor(null);
+    phone.server.setInterceptor(() => createErrorResponse(404));
+
+    await actions.deleteNote(getState().notes[0].id);
+    await flushPromises();
+
+    expect(getState().outbox).toEqual([]);
 });
 
 test.each([200, 403])(
@@ -55,6 +90,15 @@ test('retries back off to 5, 10 and 20 seconds', async () => {
     await advanceTimers(60_000);
 
     expect(interceptor).toHaveBeenCalledTimes(4);
+});
+
+test('a return to the foreground retries before the backoff ends', async () => {
+    const app = await shareWithInterceptor(() => createErrorResponse(503));
+    app.phone.server.setInterceptor(null);
+
+    await reopenFromBackground(app);
+
+    expect(app.phone.server.getNotes()).toHaveLength(1);
 });
 
 test('a retry after a lost reply does not duplicate the note', async () => {
@@ -86,10 +130,19 @@ test('a queued note is sent after a restart', async () => {
     expect(app.phone.server.getNotes()).toHaveLength(1);
 });
 
-test('a failing entry does not block the one behind it', async () => {
-    const app = await shareOffline();
-    await moveClockTo(app, '2027-01-09T21:30');
-    await writeNightNote(app, 'fresh bread', 'shared');
+test('entries are sent in the order in which they were queued', async () => {
+    const app = await shareTwoNotesOffline();
+
+    await setConnected(app, true);
+
+    expect(app.phone.server.getNotes()).toMatchObject([
+        { text: "I'm grateful for warm soup" },
+        { text: "I'm grateful for fresh bread" },
+    ]);
+});
+
+test('a failing entry does not block the next one', async () => {
+    const app = await shareTwoNotesOffline();
     jest.spyOn(app.phone.apiClient, 'createNote').mockRejectedValueOnce(
         new TypeError('Network request failed'),
     );

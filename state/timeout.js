@@ -1,5 +1,5 @@
-/** Rejects after `timeoutMs` and aborts the signal given to `task`. A late result is ignored. */
-export async function runWithTimeout(timeoutMs, task) {
+/** Rejects after `timeoutMs` and aborts the signal given to `runTask`. A late result is ignored. */
+export async function runWithTimeout(timeoutMs, runTask) {
     const abortController = new AbortController();
     let timer;
     const timeout = new Promise((resolve, reject) => {
@@ -9,7 +9,7 @@ export async function runWithTimeout(timeoutMs, task) {
         }, timeoutMs);
     });
     try {
-        return await Promise.race([task(abortController.signal), timeout]);
+        return await Promise.race([runTask(abortController.signal), timeout]);
     } finally {
         clearTimeout(timer);
     }

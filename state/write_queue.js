@@ -10,14 +10,14 @@ export function createWriteQueue({ logger, onWriteSettled }) {
     const failedKeys = new Set();
 
     async function runPendingWrite(key) {
-        const write = pendingWrites.get(key);
-        if (!write) {
+        const runWrite = pendingWrites.get(key);
+        if (!runWrite) {
             return true;
         }
         try {
-            await write();
+            await runWrite();
             failedKeys.delete(key);
-            if (pendingWrites.get(key) === write) {
+            if (pendingWrites.get(key) === runWrite) {
                 pendingWrites.delete(key);
             }
         } catch (error) {
@@ -34,17 +34,17 @@ export function createWriteQueue({ logger, onWriteSettled }) {
 
     return {
         /** @returns whether the write succeeded. It never rejects. */
-        enqueueWrite(key, write) {
-            pendingWrites.set(key, write);
+        enqueueWrite(key, runWrite) {
+            pendingWrites.set(key, runWrite);
             return flushKey(key);
         },
 
         retryFailedWrites: () => Promise.all([...failedKeys].map(flushKey)),
 
-        /** Runs `erase` and, if it succeeds, discards the writes that would restore old data. */
-        runErasure(erase) {
+        /** Runs `eraseData` and, if it succeeds, discards the writes that would restore old data. */
+        runErasure(eraseData) {
             return runSerially(async () => {
-                await erase();
+                await eraseData();
                 pendingWrites.clear();
                 failedKeys.clear();
                 onWriteSettled(false);

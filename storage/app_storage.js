@@ -23,8 +23,8 @@ export function createAppStorage(services, onDamagedValue = () => {}) {
     });
     const partitions = createNotePartitions({ keyValueStore, encryptedStore });
 
-    function serialiseCalls(operation) {
-        return (...args) => runSerially(() => operation(...args));
+    function serialiseCalls(runOperation) {
+        return (...args) => runSerially(() => runOperation(...args));
     }
 
     /** @returns the stored documents by name, without those that were never written. */

@@ -17,12 +17,18 @@ test('a saved note is read back after a restart', async () => {
     expect(await storage.readMonth('2027-01')).toEqual([buildWrittenNote()]);
 });
 
-test('note and draft text is not stored in plain text', async () => {
-    const { phone, storage } = await createStorageWithNote();
-
-    await storage.writeDocument('draft', { body: 'warm soup' });
+test('a note is not stored in plain text', async () => {
+    const { phone } = await createStorageWithNote();
 
     expect([...phone.keyValueStore.items.values()].join()).not.toContain('warm soup');
+});
+
+test.each(['draft', 'morningGate'])('the %s document is not stored in plain text', async (name) => {
+    const { phone, storage } = await createStorageWithNote();
+
+    await storage.writeDocument(name, { text: 'fresh bread' });
+
+    expect(phone.keyValueStore.items.get(`dawnpost:${name}`)).not.toContain('fresh bread');
 });
 
 test('partitions are listed by month, newest first', async () => {

@@ -16,7 +16,7 @@ import {
  * @typedef {{ writerId: string, writerSecret: string, signal?: AbortSignal }} Caller
  */
 
-/** Validates every body, because a captive portal answers any URL with content of its own. */
+/** Validates every body, because a captive portal responds to any URL with content of its own. */
 async function readResponse(request, bodySchema) {
     const { data, error, response } = await request;
     if (v.is(errorSchema, error)) {

@@ -1,10 +1,7 @@
 import { useContext, useState } from 'react';
 
+import { selectUsableSelection } from '../selectors';
 import { AppControllerContext, useAppStore } from './app_context';
-
-function selectUsableSelection({ gate }) {
-    return gate.selection?.isVoid ? null : gate.selection;
-}
 
 /**
  * Leads from no permission to chosen apps: Android's disclosure, the system's permission request,
@@ -36,11 +33,11 @@ export function useAppSelectionFlow() {
         }
     }
 
-    async function runStep(step) {
+    async function runStep(performStep) {
         setIsDisclosureVisible(false);
         setPickerResult(null);
         setIsBusy(true);
-        await step();
+        await performStep();
         setIsBusy(false);
     }
 
@@ -56,7 +53,7 @@ export function useAppSelectionFlow() {
 
     return {
         permissionKind,
-        // Only the answer to a request tells a restricted phone from one that was never asked.
+        // Only the result of a request distinguishes 'restricted' from 'notDetermined'.
         permission: isGranted ? 'granted' : (refusal ?? reportedPermission),
         selection,
         isComplete: isGranted && selection !== null,

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { getMonth } from '../../domain/calendar_date';
 import { filterNotes } from '../../domain/history_search';
 import { findLookingBack } from '../../domain/looking_back';
-import { selectToday } from '../selectors';
+import { selectNote, selectToday } from '../selectors';
 import { useActions, useAppStore } from './app_context';
 
 /** A list shorter than this may not scroll, so it could never request its next page. */
@@ -45,7 +45,7 @@ export function useHistoryList({ kind, query, isFavouritesOnly }) {
 
 /** @returns the loaded note, or undefined after its deletion. */
 export function useNote(noteId) {
-    return useAppStore((state) => state.notes.find((note) => note.id === noteId));
+    return useAppStore((state) => selectNote(state, noteId));
 }
 
 /** @returns `{ period: 'year' | 'month', note }` on some days, otherwise null. */

@@ -62,12 +62,12 @@ export function startAppProcess(phone) {
         stopProcess,
 
         /**
-         * Runs `task(actions)` to its end or to the crash.
+         * Runs `runActions(actions)` to its end or to the crash.
          * @param {?{ kind: 'crash' | 'failingWrites', stepIndex: number }} taskFault
          */
-        async runTask(task, taskFault = null) {
+        async runTask(runActions, taskFault = null) {
             fault = taskFault && { kind: taskFault.kind, remainingStepCount: taskFault.stepIndex };
-            await Promise.race([task(actions), stopped]);
+            await Promise.race([runActions(actions), stopped]);
             await flushPromises();
             fault = null;
         },

@@ -2,7 +2,7 @@ import { createAppController } from '../../state/app_controller';
 import { createSetUpPhone } from './test_phone';
 import { flushPromises } from './timers';
 
-/** Launches the app without its UI. `stopApp()` stands for the system killing it. */
+/** Launches the app without its UI. `stopApp()` simulates the system killing it. */
 export async function launchHeadlessApp(phone) {
     const { store, actions } = createAppController(phone);
     const stopApp = actions.subscribeToDevice();
@@ -66,10 +66,10 @@ export async function reopenFromBackground({ phone }) {
     await flushPromises();
 }
 
-/** Makes each POST reach the server `delayMs` late, so that a later request can overtake it. */
-export function delayUploads({ phone }, delayMs) {
+/** Makes each request with one of the HTTP `methods` reach the server `delayMs` late. */
+export function delayRequests(phone, methods, delayMs) {
     phone.server.setInterceptor(async (request, handleRequest) => {
-        if (request.method === 'POST') {
+        if (methods.includes(request.method)) {
             await new Promise((resolve) => setTimeout(resolve, delayMs));
         }
         return handleRequest();
