@@ -14,8 +14,9 @@ const TIME_ZONES = [
     'Pacific/Pago_Pago',
 ];
 
-/** An app in the foreground notices a new minute by itself. */
+/** Simulates the reconciliation that an app in the foreground runs each minute. */
 async function tickIfInForeground(simulation) {
+    // The fake delivers a due lock callback only when it is queried.
     simulation.phone.appBlocker.isAppBlocked();
     if (isAppInForeground(simulation)) {
         await simulation.appProcess.runTask((actions) => actions.reconcileShield());
@@ -48,9 +49,9 @@ function fireEarlyCallback(simulation) {
     return tickIfInForeground(simulation);
 }
 
-async function runInApp(simulation, task, fault) {
+async function runInApp(simulation, runActions, fault) {
     const appProcess = await openApp(simulation);
-    await appProcess.runTask(task, fault);
+    await appProcess.runTask(runActions, fault);
 }
 
 async function passGate(simulation, { minutesOnScreen, fault }) {
@@ -61,8 +62,9 @@ async function passGate(simulation, { minutesOnScreen, fault }) {
     }
 }
 
-function chooseApps(simulation, { appCount, fault }) {
+async function chooseApps(simulation, { appCount, minutesInPicker, fault }) {
     const { appBlocker, cipher } = simulation.phone;
+    simulation.pickerDurationMs = minutesInPicker * MINUTE_MS;
     const selection = {
         token: cipher.generateUuid(),
         appCount,
@@ -72,12 +74,13 @@ function chooseApps(simulation, { appCount, fault }) {
     appBlocker.setPickerResult(
         appCount > 0 ? { result: 'selected', selection } : { result: 'empty' },
     );
-    return runInApp(simulation, (actions) => actions.chooseApps(), fault);
+    await runInApp(simulation, (actions) => actions.chooseApps(), fault);
+    await tickIfInForeground(simulation);
 }
 
 async function setUpAgain(simulation) {
     await runInApp(simulation, (actions) => actions.requestBlockerPermission());
-    await chooseApps(simulation, { appCount: 3 });
+    await chooseApps(simulation, { appCount: 3, minutesInPicker: 0 });
     await runInApp(simulation, (actions) => actions.completeSetup(LEEDS));
 }
 
@@ -150,7 +153,11 @@ export const eventArbitrary = fc.oneof(
     defineEvent('setClockBack', 4, { minutes }),
     defineEvent('changeTimeZone', 3, { timeZone: fc.constantFrom(...TIME_ZONES) }),
     defineEvent('saveGateTimes', 5, { morningTime: timeOfDay, nightTime: timeOfDay, fault }),
-    defineEvent('chooseApps', 2, { appCount: fc.nat(3), fault }),
+    defineEvent('chooseApps', 3, {
+        appCount: fc.nat(3),
+        minutesInPicker: fc.constantFrom(0, 900),
+        fault,
+    }),
     defineEvent('deleteAllData', 1, { fault }),
     defineEvent('setUpAgain', 2),
     defineEvent('openApp', 4),
