@@ -15,7 +15,7 @@ policy_directory=$module_directory/android/src/main/java/app/dawnpost/appblocker
 output_directory=$(mktemp -d)
 trap 'rm -rf "$output_directory"' EXIT
 
-ktlint --relative "$module_directory/android/src/**/*.kt" "$module_directory/tests/*.kt"
+ktlint --relative "modules/*/android/src/**/*.kt" "$module_directory/tests/*.kt"
 # React Native builds with Kotlin 2.1.
 kotlinc -Werror -language-version 2.1 -api-version 2.1 -d "$output_directory" \
     "$policy_directory" "$module_directory/tests"
