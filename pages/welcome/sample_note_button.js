@@ -28,7 +28,13 @@ export default function SampleNoteButton({ onPress }) {
 }
 
 const styles = StyleSheet.create({
-    button: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', gap: SPACING.xxxl + SPACING.sm },
+    // Without an exact width, Yoga measures a growing child at the full available height.
+    button: {
+        flexGrow: 1,
+        alignSelf: 'stretch',
+        alignItems: 'center',
+        gap: SPACING.xxxl + SPACING.sm,
+    },
     shortButton: { gap: SPACING.md },
     envelope: { flexGrow: 1, justifyContent: 'center' },
     pill: {
