@@ -29,7 +29,7 @@ export function getCaption(note) {
     return note.kind === 'read' ? getReadNoteCaption(note) : getWrittenNoteCaption(note);
 }
 
-/** Consecutive days take consecutive tints, so that adjacent cards differ. */
+/** Consecutive days take consecutive tints, so that neighbouring cards rarely match. */
 export function chooseTint(date, tints) {
     return tints[getDayIndex(date) % tints.length];
 }

@@ -106,12 +106,23 @@ test('an imported note without a reaction shows no reaction buttons', async () =
     expect(screen.queryByRole('radio')).toBeNull();
 });
 
-test('an imported note is hidden without a request', async () => {
-    const phone = await openEarlierNote({ isImported: true });
+describe('hiding an imported note', () => {
+    async function hideImportedNote() {
+        const phone = await openEarlierNote({ isImported: true });
+        await pressButton('Flag this note');
+        await pressButton('Hide this note');
+        return phone;
+    }
 
-    await pressButton('Flag this note');
-    await pressButton('Hide this note');
+    test('collapses it', async () => {
+        await hideImportedNote();
 
-    expect(screen.getByText('It stays hidden on this phone.')).toBeOnTheScreen();
-    expect(phone.server.requests).toEqual([]);
+        expect(screen.getByText('It stays hidden on this phone.')).toBeOnTheScreen();
+    });
+
+    test('sends no request', async () => {
+        const phone = await hideImportedNote();
+
+        expect(phone.server.requests).toEqual([]);
+    });
 });

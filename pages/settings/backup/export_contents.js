@@ -9,7 +9,7 @@ export default function ExportContents({ readCount, sharedCount, privateCount })
         <>
             <BackupBanner
                 title={formatCount(readCount + sharedCount, 'note')}
-                message="In one file, to keep or to move"
+                message="In one file, to keep"
             />
             <PrivateNotesNotice privateCount={privateCount} />
             <ListSection

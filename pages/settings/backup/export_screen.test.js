@@ -13,12 +13,19 @@ async function renderWithLockedHistory() {
     await pressButton('Export my notes');
 }
 
-test('the count of omitted private notes is shown before a file is shared', async () => {
-    const phone = await renderSettings(WITH_HISTORY);
+test('the count of omitted private notes is shown', async () => {
+    await renderSettings(WITH_HISTORY);
 
     await pressButton('Export my notes');
 
     expect(screen.getByText('1 private note is left out')).toBeOnTheScreen();
+});
+
+test('opening the screen shares no file', async () => {
+    const phone = await renderSettings(WITH_HISTORY);
+
+    await pressButton('Export my notes');
+
     expect(phone.files.getSharedFile()).toBeNull();
 });
 

@@ -22,13 +22,21 @@ describe('gate times', () => {
         expect(screen.getByText('New times start tomorrow morning')).toBeOnTheScreen();
     });
 
-    test('saving returns to Settings, which shows the new time as pending', async () => {
+    test('saving returns to Settings', async () => {
         await renderSettings();
         await editMorningHour('10');
 
         await pressButton('Save times');
 
         expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    });
+
+    test('a saved change is shown as pending', async () => {
+        await renderSettings();
+        await editMorningHour('10');
+
+        await pressButton('Save times');
+
         expect(screen.getByText('New times start tomorrow morning')).toBeOnTheScreen();
     });
 
