@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useAppTheme, useThemedStyles } from '../theme/app_theme';
+import { useHasLargeText } from '../theme/layout';
 import { SPACING } from '../theme/spacing';
 import AppText from './app_text';
 import Icon from './icon';
@@ -25,6 +26,8 @@ export default function ListRow({
 }) {
     const { colors } = useAppTheme();
     const styles = useThemedStyles(createStyles);
+    // Beside the icon, an enlarged label would break inside a word.
+    const isIconVisible = !useHasLargeText() && Boolean(iconName);
     const caption = disabledReason || description;
 
     function getColor(defaultColor) {
@@ -50,7 +53,7 @@ export default function ListRow({
 
     const content = (
         <>
-            {iconName && <Icon name={iconName} size={22} color={getColor('accent')} />}
+            {isIconVisible && <Icon name={iconName} size={22} color={getColor('accent')} />}
             <View style={styles.texts}>
                 <View style={styles.labelLine}>
                     <AppText color={getColor('text')} style={styles.text}>
