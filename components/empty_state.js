@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/spacing';
 import AppText from './app_text';
-import Envelope from './envelope';
+import Envelope from './artwork/envelope';
 import IconTile from './icon_tile';
 
 /** Shows the sealed envelope unless `iconName` or `artwork` is given. `children` is a button. */

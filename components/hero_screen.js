@@ -5,7 +5,7 @@ import { AppThemeProvider } from '../theme/app_theme';
 import { SKY_COLORS } from '../theme/palettes';
 import { RADII, SCREEN_MARGIN, SPACING } from '../theme/spacing';
 import Screen from './screen';
-import Sky from './sky';
+import Sky from './artwork/sky';
 
 /** A Screen that opens with a sky. `hero` is centred on the sky, which takes the spare height. */
 export default function HeroScreen({ phase, hero, children }) {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '../theme/layout';
 import { SPACING } from '../theme/spacing';
 import AppText from './app_text';
-import { useIsShortScreen } from './use_is_short_screen';
 
 /** A screen's large title, with an optional sentence of explanation. */
 export default function ScreenIntro({ title, description }) {

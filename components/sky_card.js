@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppThemeProvider } from '../theme/app_theme';
 import { DARK_COLORS } from '../theme/palettes';
 import { RADII, SPACING } from '../theme/spacing';
-import Sky from './sky';
+import Sky from './artwork/sky';
 
 /** A rounded Sky whose `children` get the palette that is legible on that `phase`. */
 export default function SkyCard({ phase, size = 'card', style, children }) {

@@ -1,4 +1,4 @@
-import Toast from '../components/toast';
+import Toast from '../components/overlays/toast';
 import { useActions, useAppStore } from '../state/hooks/app_context';
 
 export default function ToastHost() {

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import TimePickerSheet from '../components/time_picker_sheet';
+import TimePickerSheet from '../components/editors/time_picker_sheet';
 import { useAppTheme } from '../theme/app_theme';
 
 // The native pickers edit an instant. In UTC, no daylight-saving change can skip or shift a time.

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE } from './typography';
 
 const MIN_REGULAR_WIDTH = 360;
+const MIN_REGULAR_HEIGHT = 760;
 const MAX_ROW_FONT_SCALE = 1.3;
 const MIN_UNSCALED_HEIGHT = 400;
 
@@ -25,4 +26,9 @@ export function useHasLargeText() {
 /** Whether enlarged text leaves the window so few lines that secondary text has to be left out. */
 export function useHasFewLines() {
     return useWindowDimensions().height / useFontScale() < MIN_UNSCALED_HEIGHT;
+}
+
+/** Whether artwork has to shrink to keep a screen's main action in view. */
+export function useIsShortScreen() {
+    return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }

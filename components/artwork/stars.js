@@ -10,7 +10,7 @@ const STAR_OPACITIES = [0.18, 0.28, 0.38, 0.48];
 function getStarPosition(index) {
     return {
         cx: `${((index * index * 37 + index * 53 + 36) % 97) + 2}%`,
-        cy: `${((index * index * 11 + index * 31 + 25) % 71) + 2}%`,
+        cy: `${((index * index * 11 + index * 31 + 25) % 53) + 2}%`,
     };
 }
 

@@ -1,4 +1,4 @@
-import BottomSheet from '../../components/bottom_sheet';
+import BottomSheet from '../../components/overlays/bottom_sheet';
 import Button from '../../components/button';
 import ListRow from '../../components/list_row';
 import ListSection from '../../components/list_section';

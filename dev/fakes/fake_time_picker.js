@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import SegmentControl from '../../components/segment_control';
-import TimePickerSheet from '../../components/time_picker_sheet';
+import TimePickerSheet from '../../components/editors/time_picker_sheet';
 import FakeTimePickerGrid from './fake_time_picker_grid';
 
 const NOON_HOUR = 12;

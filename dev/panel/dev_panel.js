@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { useStore } from 'zustand';
 
-import BottomSheet from '../../components/bottom_sheet';
+import BottomSheet from '../../components/overlays/bottom_sheet';
 import Button from '../../components/button';
 import ListRow from '../../components/list_row';
 import ListSection from '../../components/list_section';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/app_text';
 import Button from '../../components/button';
-import Envelope from '../../components/envelope';
+import Envelope from '../../components/artwork/envelope';
 import { SPACING } from '../../theme/spacing';
 
 /** What the operating system draws over a blocked app. */

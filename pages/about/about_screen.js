@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/app_text';
-import Envelope from '../../components/envelope';
+import Envelope from '../../components/artwork/envelope';
 import ListRow from '../../components/list_row';
 import ListSection from '../../components/list_section';
 import Screen from '../../components/screen';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import LetterPaper from '../../components/letter_paper';
-import NoteText from '../../components/note_text';
+import LetterPaper from '../../components/notes/letter_paper';
+import NoteText from '../../components/notes/note_text';
 import { NOTE_PREFIX } from '../../domain/note_text';
 import { LIGHT_COLORS } from '../../theme/palettes';
 import { RADII } from '../../theme/spacing';

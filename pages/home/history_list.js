@@ -3,8 +3,8 @@ import { useEffect, useRef } from 'react';
 import { Keyboard, RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import LockedHistory from '../../components/locked_history';
-import PrivateView from '../../components/private_view';
+import LockedHistory from '../../components/notes/locked_history';
+import PrivateView from '../../components/notes/private_view';
 import { usePendingAction } from '../../components/use_pending_action';
 import { useActions, useAppStore } from '../../state/hooks/app_context';
 import { selectIsHistoryLocked, selectIsLocked } from '../../state/selectors';

@@ -1,4 +1,4 @@
-import SupportOffer from '../../components/support_offer';
+import SupportOffer from '../../components/notes/support_offer';
 import { useActions, useAppStore } from '../../state/hooks/app_context';
 import { selectIsHistoryLocked } from '../../state/selectors';
 import DataNotices from './data_notices';

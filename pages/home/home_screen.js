@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import HelplineSheet from '../../components/helpline_sheet';
+import HelplineSheet from '../../components/notes/helpline_sheet';
 import IconButton from '../../components/icon_button';
 import Screen from '../../components/screen';
 import ScreenHeader from '../../components/screen_header';

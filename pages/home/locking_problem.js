@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getPickerNotice } from '../../components/app_selection_messages';
+import { getPickerNotice } from '../../components/editors/app_selection_messages';
 import AppText from '../../components/app_text';
 import Button from '../../components/button';
 import Notice from '../../components/notice';

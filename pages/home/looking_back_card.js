@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AirmailEdge from '../../components/artwork/airmail_edge';
 import Card from '../../components/card';
-import NoteText from '../../components/note_text';
-import PrivateView from '../../components/private_view';
+import NoteText from '../../components/notes/note_text';
+import PrivateView from '../../components/notes/private_view';
 import Touchable from '../../components/touchable';
 import { useLookingBack } from '../../state/hooks/use_history';
 import { SPACING } from '../../theme/spacing';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/app_text';
 import Icon from '../../components/icon';
-import NoteText from '../../components/note_text';
+import NoteText from '../../components/notes/note_text';
 import Touchable from '../../components/touchable';
 import { useAppStore } from '../../state/hooks/app_context';
 import { useDateFormatters } from '../../state/hooks/use_date_formatters';

@@ -1,4 +1,4 @@
-import { getStatusBadge } from '../../components/written_note_status';
+import { getStatusBadge } from '../../components/notes/written_note_status';
 import { getDayIndex } from '../../domain/calendar_date';
 import { formatCount } from '../../domain/formatters';
 import { countReactions } from '../../domain/notes';

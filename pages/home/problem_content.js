@@ -1,4 +1,4 @@
-import { getPermissionProblem } from '../../components/app_selection_messages';
+import { getPermissionProblem } from '../../components/editors/app_selection_messages';
 
 const NOT_SUBSCRIBED = {
     iconName: 'email-outline',

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import PrivateView from '../../components/private_view';
+import PrivateView from '../../components/notes/private_view';
 import ScreenHeader from '../../components/screen_header';
 import SearchField from '../../components/search_field';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/app_text';
 import Button from '../../components/button';
 import Card from '../../components/card';
-import NoteText from '../../components/note_text';
+import NoteText from '../../components/notes/note_text';
 import Notice from '../../components/notice';
 import { getBundledNoteForDate } from '../../domain/gate_content';
 import { useActions, useAppStore } from '../../state/hooks/app_context';

@@ -5,7 +5,7 @@ import { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import AppText from '../../components/app_text';
 import Screen from '../../components/screen';
 import ScreenHeader from '../../components/screen_header';
-import Sky from '../../components/sky';
+import Sky from '../../components/artwork/sky';
 import { AppThemeProvider } from '../../theme/app_theme';
 import { MIN_TARGET_SIZE } from '../../theme/spacing';
 

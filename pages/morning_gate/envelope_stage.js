@@ -4,8 +4,8 @@ import Animated from 'react-native-reanimated';
 
 import AppText from '../../components/app_text';
 import { getEnvelopeShape } from '../../components/artwork/envelope_layer';
-import EnvelopeBack from '../../components/envelope_back';
-import EnvelopeFront from '../../components/envelope_front';
+import EnvelopeBack from '../../components/artwork/envelope_back';
+import EnvelopeFront from '../../components/artwork/envelope_front';
 import Touchable from '../../components/touchable';
 import { useServices } from '../../state/hooks/app_context';
 import { useHasFewLines, useIsCompact } from '../../theme/layout';

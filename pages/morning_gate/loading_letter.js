@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/app_text';
-import LetterPaper from '../../components/letter_paper';
-import Postmark from '../../components/postmark';
+import LetterPaper from '../../components/notes/letter_paper';
+import Postmark from '../../components/artwork/postmark';
 import { useAnnouncement } from '../../components/screen_reader';
 import { LIGHT_COLORS } from '../../theme/palettes';
 import { RADII, SPACING } from '../../theme/spacing';

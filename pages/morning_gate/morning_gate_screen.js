@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import FadeInView from '../../components/fade_in_view';
-import FlagSheet from '../../components/flag_sheet';
+import FlagSheet from '../../components/notes/flag_sheet';
 import IconButton from '../../components/icon_button';
-import ReactionPicker from '../../components/reaction_picker';
+import ReactionPicker from '../../components/notes/reaction_picker';
 import { usePendingAction } from '../../components/use_pending_action';
 import { parseCycleId } from '../../domain/cycle';
 import { formatSelection } from '../../domain/formatters';

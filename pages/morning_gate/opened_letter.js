@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 
 import FadeInView from '../../components/fade_in_view';
-import Letter from '../../components/letter';
-import { MODAL_FADE_DURATION_MS } from '../../components/modal_overlay';
+import Letter from '../../components/notes/letter';
+import { MODAL_FADE_DURATION_MS } from '../../components/overlays/modal_overlay';
 import { moveScreenReaderFocus } from '../../components/screen_reader';
 
 /** A Letter that takes screen-reader focus on mount. Key it by note, so a replacement does too. */

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import AppText from '../../components/app_text';
 import AppTextInput from '../../components/app_text_input';
 import Icon from '../../components/icon';
-import NoteText from '../../components/note_text';
+import NoteText from '../../components/notes/note_text';
 import { useAnnouncement } from '../../components/screen_reader';
 import { MAX_NOTE_LENGTH, NOTE_PREFIX, getNoteLength } from '../../domain/note_text';
 import { useThemedStyles } from '../../theme/app_theme';

@@ -5,14 +5,14 @@ import Animated from 'react-native-reanimated';
 import AppText from '../../components/app_text';
 import EnvelopeLayer, { getEnvelopeShape } from '../../components/artwork/envelope_layer';
 import WaxSeal from '../../components/artwork/wax_seal';
-import EnvelopeBack from '../../components/envelope_back';
-import EnvelopeFront from '../../components/envelope_front';
+import EnvelopeBack from '../../components/artwork/envelope_back';
+import EnvelopeFront from '../../components/artwork/envelope_front';
 import FadeInView from '../../components/fade_in_view';
-import LetterPaper from '../../components/letter_paper';
-import NoteText from '../../components/note_text';
+import LetterPaper from '../../components/notes/letter_paper';
+import NoteText from '../../components/notes/note_text';
 import Screen from '../../components/screen';
 import { useAnnouncement } from '../../components/screen_reader';
-import Sky from '../../components/sky';
+import Sky from '../../components/artwork/sky';
 import { SPACING } from '../../theme/spacing';
 import {
     SEALING_DURATION_MS,

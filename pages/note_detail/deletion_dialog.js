@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import ConfirmDialog from '../../components/confirm_dialog';
+import ConfirmDialog from '../../components/overlays/confirm_dialog';
 import { isPrivateNote } from '../../domain/notes';
 import { useActions } from '../../state/hooks/app_context';
 

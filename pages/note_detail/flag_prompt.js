@@ -1,5 +1,5 @@
-import ConfirmDialog from '../../components/confirm_dialog';
-import FlagSheet from '../../components/flag_sheet';
+import ConfirmDialog from '../../components/overlays/confirm_dialog';
+import FlagSheet from '../../components/notes/flag_sheet';
 import { usePendingAction } from '../../components/use_pending_action';
 import { useActions, useAppStore } from '../../state/hooks/app_context';
 

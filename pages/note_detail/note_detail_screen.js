@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import EmptyState from '../../components/empty_state';
-import LockedHistory from '../../components/locked_history';
+import LockedHistory from '../../components/notes/locked_history';
 import Screen from '../../components/screen';
 import ScreenHeader from '../../components/screen_header';
 import { useAppStore } from '../../state/hooks/app_context';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import PrivateView from '../../components/private_view';
+import PrivateView from '../../components/notes/private_view';
 import Screen from '../../components/screen';
 import ScreenHeader from '../../components/screen_header';
 import { useAppStore } from '../../state/hooks/app_context';

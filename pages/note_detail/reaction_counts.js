@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/app_text';
 import Card from '../../components/card';
 import Icon from '../../components/icon';
-import { REACTIONS } from '../../components/reactions';
+import { REACTIONS } from '../../components/notes/reactions';
 import { useFontScale } from '../../theme/layout';
 import { SPACING } from '../../theme/spacing';
 

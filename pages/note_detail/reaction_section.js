@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/app_text';
-import ReactionPicker from '../../components/reaction_picker';
+import ReactionPicker from '../../components/notes/reaction_picker';
 import { canReactToNote } from '../../domain/notes';
 import { useActions, useAppStore } from '../../state/hooks/app_context';
 import { selectToday } from '../../state/selectors';

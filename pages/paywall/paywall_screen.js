@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import Envelope from '../../components/envelope';
+import Envelope from '../../components/artwork/envelope';
 import HeroScreen from '../../components/hero_screen';
 import IconButton from '../../components/icon_button';
 import ListSection from '../../components/list_section';
 import ScreenIntro from '../../components/screen_intro';
-import { useIsShortScreen } from '../../components/use_is_short_screen';
 import { useGateNavigation } from '../../navigation/use_gate_navigation';
 import { AppThemeProvider } from '../../theme/app_theme';
+import { useIsShortScreen } from '../../theme/layout';
 import { SPACING } from '../../theme/spacing';
 import BenefitList from './benefit_list';
 import PurchasePanel from './purchase_panel';

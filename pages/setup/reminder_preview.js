@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/app_text';
-import Envelope from '../../components/envelope';
+import Envelope from '../../components/artwork/envelope';
 import SkyCard from '../../components/sky_card';
 import { REMINDER_TEXTS } from '../../domain/reminders';
 import { useDateFormatters } from '../../state/hooks/use_date_formatters';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import BottomSheet from '../../components/bottom_sheet';
+import BottomSheet from '../../components/overlays/bottom_sheet';
 import Button from '../../components/button';
 import { usePendingAction } from '../../components/use_pending_action';
 import { useActions } from '../../state/hooks/app_context';

@@ -1,6 +1,6 @@
-import AppSelectionButton from '../../components/app_selection_button';
-import AppSelectionCard from '../../components/app_selection_card';
-import { getPermissionProblem } from '../../components/app_selection_messages';
+import AppSelectionButton from '../../components/editors/app_selection_button';
+import AppSelectionCard from '../../components/editors/app_selection_card';
+import { getPermissionProblem } from '../../components/editors/app_selection_messages';
 import Button from '../../components/button';
 import FeatureRow from '../../components/feature_row';
 import { useAppSelectionFlow } from '../../state/hooks/use_app_selection_flow';

@@ -1,8 +1,8 @@
 import Button from '../../components/button';
 import Notice from '../../components/notice';
-import PlaceEditor from '../../components/place_editor';
+import PlaceEditor from '../../components/editors/place_editor';
 import { usePendingAction } from '../../components/use_pending_action';
-import { usePlaceDraft } from '../../components/use_place_draft';
+import { usePlaceDraft } from '../../components/editors/use_place_draft';
 import { resetStack } from '../../navigation/route_stacks';
 import { useActions, useAppStore } from '../../state/hooks/app_context';
 import { selectSubscriptionStatus } from '../../state/selectors';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import Button from '../../components/button';
-import GateTimesEditor from '../../components/gate_times_editor';
+import GateTimesEditor from '../../components/editors/gate_times_editor';
 import { getSavedTimes, getTimesError } from '../../domain/gate_schedule';
 import { useActions, useAppStore } from '../../state/hooks/app_context';
 import FirstGateCaption from './first_gate_caption';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/app_text';
-import Envelope from '../../components/envelope';
+import Envelope from '../../components/artwork/envelope';
 import Icon from '../../components/icon';
 import Touchable from '../../components/touchable';
-import { useIsShortScreen } from '../../components/use_is_short_screen';
+import { useIsShortScreen } from '../../theme/layout';
 import { PAPER_COLORS, SHADOWS } from '../../theme/palettes';
 import { RADII, SPACING } from '../../theme/spacing';
 

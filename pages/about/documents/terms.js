@@ -1,4 +1,4 @@
-import SharingRules from '../../../components/sharing_rules';
+import SharingRules from '../../../components/notes/sharing_rules';
 
 export const TERMS = {
     title: 'Terms of use',

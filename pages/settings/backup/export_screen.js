@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import LockedHistory from '../../../components/locked_history';
+import LockedHistory from '../../../components/notes/locked_history';
 import Screen from '../../../components/screen';
 import ScreenHeader from '../../../components/screen_header';
 import { useActions, useAppStore } from '../../../state/hooks/app_context';

@@ -1,4 +1,4 @@
-import BottomSheet from '../../../components/bottom_sheet';
+import BottomSheet from '../../../components/overlays/bottom_sheet';
 import Button from '../../../components/button';
 import RadioList from '../../../components/radio_list';
 import { useActions, useAppStore } from '../../../state/hooks/app_context';

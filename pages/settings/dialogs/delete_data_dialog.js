@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import AppText from '../../../components/app_text';
-import ConfirmDialog from '../../../components/confirm_dialog';
+import ConfirmDialog from '../../../components/overlays/confirm_dialog';
 import Notice from '../../../components/notice';
 import { usePendingAction } from '../../../components/use_pending_action';
 import { useActions, useAppStore } from '../../../state/hooks/app_context';

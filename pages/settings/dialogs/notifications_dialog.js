@@ -1,4 +1,4 @@
-import ConfirmDialog from '../../../components/confirm_dialog';
+import ConfirmDialog from '../../../components/overlays/confirm_dialog';
 import { useActions } from '../../../state/hooks/app_context';
 
 /** After a refusal the system shows no further prompt, so only its settings can grant permission. */

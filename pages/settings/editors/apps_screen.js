@@ -1,5 +1,5 @@
-import AppSelectionButton from '../../../components/app_selection_button';
-import AppSelectionCard from '../../../components/app_selection_card';
+import AppSelectionButton from '../../../components/editors/app_selection_button';
+import AppSelectionCard from '../../../components/editors/app_selection_card';
 import AppText from '../../../components/app_text';
 import Button from '../../../components/button';
 import Screen from '../../../components/screen';

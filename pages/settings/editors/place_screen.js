@@ -1,5 +1,5 @@
-import PlaceEditor from '../../../components/place_editor';
-import { usePlaceDraft } from '../../../components/use_place_draft';
+import PlaceEditor from '../../../components/editors/place_editor';
+import { usePlaceDraft } from '../../../components/editors/use_place_draft';
 import { getPlaceLabel } from '../../../domain/place_label';
 import { useActions, useAppStore } from '../../../state/hooks/app_context';
 import EditorScreen from './editor_screen';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import GateTimesEditor from '../../../components/gate_times_editor';
+import GateTimesEditor from '../../../components/editors/gate_times_editor';
 import { getSavedTimes, getTimesError } from '../../../domain/gate_schedule';
 import { getChangedSchedule } from '../../../domain/time_change';
 import { useActions, useAppStore } from '../../../state/hooks/app_context';

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import ConfirmDialog from '../../../components/confirm_dialog';
+import ConfirmDialog from '../../../components/overlays/confirm_dialog';
 
 /** While `isEnabled`, asks before the Back button, Android Back or a swipe removes the screen. */
 export default function UnsavedChangesGuard({ isEnabled }) {
