@@ -35,7 +35,13 @@ export function updateGate(context, applyChange) {
             isShieldActive: observation.shieldId !== null,
             isJustPassed: currentGate.lockedCycle !== null && gate.lockedCycle === null,
         });
-        await readBlockerStatus(context);
+        const finalStatus = await readBlockerStatus(context);
+        // Scheduling a lock that is seconds away can apply the shield at once.
+        const isShieldNew =
+            finalStatus?.isShieldActive && finalStatus.shieldId !== observation.shieldId;
+        if (status && isShieldNew && !gate.lockedCycle) {
+            reconcileShield(context);
+        }
         syncReminders(context);
         return gate;
     });

@@ -115,6 +115,19 @@ test('setting the clock back keeps the shield', async () => {
     expect(app.phone.appBlocker.isAppBlocked()).toBe(true);
 });
 
+test('a shield that is applied while its lock is being scheduled gets a gate', async () => {
+    const { phone, actions, getState } = await launchSetUpApp({
+        time: '2027-01-08T06:59:57',
+        isSubscribed: false,
+    });
+    phone.appBlocker.setFiresAtRegistration(true);
+
+    await actions.purchaseSubscription();
+    await advanceTimers(0);
+
+    expect(selectIsLocked(getState())).toBe(true);
+});
+
 test('a scheduling failure is reported as a locking problem', async () => {
     const app = await launchSetUpApp();
     app.phone.appBlocker.setMethodFailing('scheduleShield');
