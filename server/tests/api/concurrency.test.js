@@ -157,3 +157,17 @@ test("an upload that waits for its writer's deletion gets 401", async (context) 
 
     assertApiError(await pendingResponse, 401, 'invalid_credentials');
 });
+
+test('waiting deletions leave database connections for other requests', async (context) => {
+    const clients = api.createClients(20);
+    await Promise.all(clients.map((client) => client.readStats()));
+    const locks = await holdLocks(context, testDatabase, 'SELECT FROM writers FOR UPDATE');
+    const pendingResponses = clients.map((client) => startRequest(client.deleteWriter()));
+    await locks.waitForBlockedQuery();
+
+    const response = await api.createClient().getNextNote();
+    await locks.commitTransaction();
+    await Promise.all(pendingResponses);
+
+    assert.equal(response.status, 204);
+});
