@@ -20,7 +20,7 @@ export async function connectClient(databaseUrl) {
 }
 
 /** Runs one statement on a connection of its own and returns the rows. */
-export async function runStatement(databaseUrl, text, values) {
+async function runStatement(databaseUrl, text, values) {
     const client = await connectClient(databaseUrl);
     try {
         return (await client.query(text, values)).rows;
