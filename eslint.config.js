@@ -54,4 +54,14 @@ module.exports = defineConfig([
         files: ['**/*.mjs', '**/*.config.js', 'e2e/**', 'benchmarks/**', 'plugins/**'],
         languageOptions: { globals: globals.node },
     },
+    {
+        files: ['e2e/**'],
+        ignores: ['e2e/support/locators.js'],
+        rules: {
+            'no-restricted-properties': [
+                'error',
+                { property: 'getByText', message: 'It matches covered screens too. Use getText.' },
+            ],
+        },
+    },
 ]);

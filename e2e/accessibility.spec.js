@@ -3,12 +3,11 @@ import { expect, test } from './support/fixtures';
 import {
     continuePastPause,
     expectAppsBlocked,
-    getButton,
-    getRadio,
     openEnvelope,
     passMorningGate,
     passNightGate,
 } from './support/gates';
+import { getButton, getRadio } from './support/locators';
 import { SMALL_VIEWPORT } from './support/phone';
 import { getRow, openSettings } from './support/settings';
 import { getPlaceField } from './support/setup';

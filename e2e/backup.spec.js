@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/gates';
+import { getButton, getText } from './support/locators';
 import { deleteAllData, importFile, openSettings } from './support/settings';
 import { completeSetup } from './support/setup';
 
@@ -38,7 +38,7 @@ test('export, delete-all and import restore ten years of read and shared notes e
     await openSettings(phone, 'Import notes');
     await importFile(phone, backupText);
 
-    await expect(phone.page.getByText('6,083 notes added')).toBeVisible();
+    await expect(getText(phone, '6,083 notes added')).toBeVisible();
     await phone.restartApp();
     expect(await phone.readStoredNotes()).toEqual(expectedNotes);
 });

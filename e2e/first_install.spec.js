@@ -1,11 +1,6 @@
 import { expect, test } from './support/fixtures';
-import {
-    expectAppsBlocked,
-    getButton,
-    getRadio,
-    passMorningGate,
-    passNightGate,
-} from './support/gates';
+import { expectAppsBlocked, passMorningGate, passNightGate } from './support/gates';
+import { getButton, getRadio, getText } from './support/locators';
 import { deleteAllData, openSettings } from './support/settings';
 import { completeSetup } from './support/setup';
 
@@ -31,7 +26,7 @@ test('a new user goes from Welcome through both gates to delete-all', async ({
     await test.step('setup and purchase', async () => {
         await completeSetup(phone, { placeLabel: OWN_NOTE.placeLabel });
         await getButton(phone, 'Subscribe').click();
-        await expect(phone.page.getByText('Morning gate in')).toBeVisible();
+        await expect(getText(phone, 'Morning gate in')).toBeVisible();
         await expectAppsBlocked(phone, false);
     });
 
@@ -39,7 +34,7 @@ test('a new user goes from Welcome through both gates to delete-all', async ({
         await phone.jumpToNextGate();
         await expectAppsBlocked(phone, true);
         await passMorningGate(phone, { reaction: 'Made me smile' });
-        await expect(phone.page.getByText('Open until 21:30')).toBeVisible();
+        await expect(getText(phone, 'Open until 21:30')).toBeVisible();
     });
 
     await test.step('night gate', async () => {
@@ -57,7 +52,7 @@ test('a new user goes from Welcome through both gates to delete-all', async ({
 
         await getRadio(phone, 'Written').click();
         await getButton(phone, /quiet train ride/).click();
-        await expect(phone.page.getByText('Shared anonymously')).toBeVisible();
+        await expect(getText(phone, 'Shared anonymously')).toBeVisible();
         await getButton(phone, 'Back').click();
     });
 

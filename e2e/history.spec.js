@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/gates';
+import { getButton, getText } from './support/locators';
 
 const PHONE_OPTIONS = { isSetUp: true, historyDayCount: 400 };
 
@@ -9,7 +9,7 @@ test('the search field keeps its focus while the results change', async ({ openP
 
     await phone.page.keyboard.type('warm zeppelin');
 
-    await expect(phone.page.getByText('No notes match')).toBeVisible();
+    await expect(getText(phone, 'No notes match')).toBeVisible();
     await expect(phone.page.getByRole('searchbox')).toBeFocused();
 });
 
@@ -22,5 +22,5 @@ test('the list keeps its scroll position while a note is open', async ({ openPho
     await getButton(phone, 'Back').click();
 
     await expect(card).toBeInViewport();
-    await expect(phone.page.getByText('Open until')).not.toBeInViewport();
+    await expect(getText(phone, 'Open until')).not.toBeInViewport();
 });

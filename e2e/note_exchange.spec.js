@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { getButton, openEnvelope, passMorningGate, passNightGate } from './support/gates';
+import { openEnvelope, passMorningGate, passNightGate } from './support/gates';
+import { getButton, getText } from './support/locators';
 
 const NOTE_BODY = 'the quiet train ride';
 const LISBON_AT_NIGHT = {
@@ -25,17 +26,17 @@ test("a night note from Lisbon opens another user's apps after the pause", async
 
     await test.step('the shield covers the app at the morning time', async () => {
         await reader.openSampleApp();
-        await expect(reader.page.getByText('The sample app is open')).toBeVisible();
+        await expect(getText(reader, 'The sample app is open')).toBeVisible();
         await reader.callFake('clock', 'setTime', '2026-01-09T07:00:00Z');
-        await expect(reader.page.getByText('Your gate is waiting')).toBeVisible();
+        await expect(getText(reader, 'Your gate is waiting')).toBeVisible();
         await getButton(reader, 'Open Dawnpost').click();
     });
 
     const openedAtMs = performance.now();
     await test.step('the envelope holds the note and its place label', async () => {
         await openEnvelope(reader);
-        await expect(reader.page.getByText('Someone from Lisbon, Portugal said:')).toBeVisible();
-        await expect(reader.page.getByText(NOTE_BODY).filter({ visible: true })).toBeVisible();
+        await expect(getText(reader, 'Someone from Lisbon, Portugal said:')).toBeVisible();
+        await expect(getText(reader, NOTE_BODY)).toBeVisible();
     });
 
     // The only test that waits for the real pause. A slow machine cannot break a lower bound.
@@ -47,9 +48,9 @@ test("a night note from Lisbon opens another user's apps after the pause", async
     });
 
     await test.step('the app opens', async () => {
-        await expect(reader.page.getByText('Open until 21:30')).toBeVisible();
+        await expect(getText(reader, 'Open until 21:30')).toBeVisible();
         await reader.openSampleApp();
-        await expect(reader.page.getByText('The sample app is open')).toBeVisible();
+        await expect(getText(reader, 'The sample app is open')).toBeVisible();
     });
 });
 
@@ -63,5 +64,5 @@ test("a reader's reaction reaches the writer's Home", async ({ openPhone }) => {
     await reactionResponse;
     await writer.restartApp();
 
-    await expect(writer.page.getByText('Reached this week: 1')).toBeVisible();
+    await expect(getText(writer, 'Reached this week: 1')).toBeVisible();
 });

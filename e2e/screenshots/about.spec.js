@@ -1,6 +1,6 @@
 import { captureState } from '../support/capture_state';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/gates';
+import { getButton, getText } from '../support/locators';
 import { SMALL_VIEWPORT } from '../support/phone';
 import { getRow, openSettings } from '../support/settings';
 
@@ -14,7 +14,7 @@ test('about and its documents', async ({ openPhone }) => {
     const phone = await openPhone({ isSetUp: true });
 
     await openSettings(phone, 'About Dawnpost');
-    await expect(phone.page.getByText(/^Version /)).toBeVisible();
+    await expect(getText(phone, /^Version /)).toBeVisible();
     await captureState(phone, 'about/about', { includeSmallPhone: true });
 
     for (const [documentId, rowLabel] of Object.entries(ROW_LABEL_BY_DOCUMENT_ID)) {
@@ -34,7 +34,7 @@ test('about with large text on a small phone', async ({ openPhone }) => {
     await captureState(phone, 'about/large_text');
 
     await getRow(phone, 'Privacy policy').click();
-    await expect(phone.page.getByText('No account')).toBeVisible();
+    await expect(getText(phone, 'No account')).toBeVisible();
     await captureState(phone, 'about/large_text_privacy');
 
     await getRow(phone, 'Contact support', 'link').scrollIntoViewIfNeeded();

@@ -1,6 +1,6 @@
 import { captureState } from '../support/capture_state';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/gates';
+import { getButton, getText } from '../support/locators';
 
 async function openDisclosure(phone) {
     await getButton(phone, 'Set up my gates').click();
@@ -27,7 +27,7 @@ test('Android disclosure and app list', async ({ openPhone }) => {
     await captureState(phone, 'app_picker/search');
 
     await searchField.fill('phone');
-    await expect(phone.page.getByText('No apps found')).toBeVisible();
+    await expect(getText(phone, 'No apps found')).toBeVisible();
     await captureState(phone, 'app_picker/no_match');
 
     await getButton(phone, 'Choose 5 apps').click();

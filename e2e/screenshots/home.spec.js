@@ -1,7 +1,8 @@
 import { captureState } from '../support/capture_state';
 import { expect, test } from '../support/fixtures';
-import { getButton, getRadio, passNightGate } from '../support/gates';
+import { passNightGate } from '../support/gates';
 import { captureHome, enableHistoryLock } from '../support/home';
+import { getButton, getRadio, getText } from '../support/locators';
 import { SMALL_VIEWPORT } from '../support/phone';
 
 const DAYTIME = '2026-01-09T09:41:00Z';
@@ -49,7 +50,7 @@ test('a long history', async ({ openPhone }) => {
     await getRadio(phone, 'Read').hover();
     await expect(async () => {
         await page.mouse.wheel(0, 1200);
-        await expect(page.getByText('October 2025').first()).toBeVisible({ timeout: 500 });
+        await expect(getText(phone, 'October 2025').first()).toBeVisible({ timeout: 500 });
     }).toPass({ intervals: [0] });
     await captureState(phone, 'home/long_history', { includeSmallPhone: true });
 
@@ -71,7 +72,7 @@ test('a long history', async ({ openPhone }) => {
 test('history that fails to load, and locked history', async ({ openPhone }) => {
     const phone = await openPhone({ isSetUp: true, time: DAYTIME, historyDayCount: 120 });
     phone.allowConsoleMessage(/Reading history partitions failed/);
-    await expect(phone.page.getByText('Yesterday')).toBeVisible();
+    await expect(getText(phone, 'Yesterday')).toBeVisible();
     await phone.callFake('keyValueStore', 'setFailures', { read: true });
     await getButton(phone, 'Search notes').click();
     await phone.page.getByRole('searchbox').fill('sandwich');

@@ -1,6 +1,7 @@
 import { test } from '../support/fixtures';
-import { getButton, passMorningGate, passNightGate } from '../support/gates';
+import { passMorningGate, passNightGate } from '../support/gates';
 import { captureHome } from '../support/home';
+import { getButton, getText } from '../support/locators';
 
 test('subscription problems', async ({ openPhone }) => {
     const phone = await openPhone({ isSetUp: true, isSubscribed: false });
@@ -8,14 +9,14 @@ test('subscription problems', async ({ openPhone }) => {
 
     await phone.callFake('billing', 'startSubscription');
     await phone.advanceTime(0);
-    await phone.page.getByText('Open until').waitFor();
+    await getText(phone, 'Open until').waitFor();
     await phone.setConnected(false);
     await phone.jumpToTime('2026-01-17T08:00:00Z');
     await passMorningGate(phone);
     await captureHome(phone, 'unverified', 'Connect to keep your gates');
 
     await phone.setConnected(true);
-    await phone.page.getByText('Open until').waitFor();
+    await getText(phone, 'Open until').waitFor();
     await phone.callFake('billing', 'expireSubscription');
     await phone.jumpToNextGate();
     await getButton(phone, 'Home').click();
@@ -67,7 +68,7 @@ test('notices', async ({ openPhone }) => {
 
     await phone.callFake('keyValueStore', 'setItem', 'dawnpost:notes:2025-12', 'damaged');
     await phone.restartApp();
-    await phone.page.getByText('Some saved data couldn’t be read').waitFor();
+    await getText(phone, 'Some saved data couldn’t be read').waitFor();
     await phone.callFake('keyValueStore', 'setFailures', { write: true });
     await getButton(phone, 'No thanks').click();
     await captureHome(phone, 'storage_problems', 'Your latest changes aren’t saved');

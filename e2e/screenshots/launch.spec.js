@@ -1,6 +1,7 @@
 import { captureState } from '../support/capture_state';
 import { expect, test } from '../support/fixtures';
-import { continuePastPause, getButton } from '../support/gates';
+import { continuePastPause } from '../support/gates';
+import { getButton } from '../support/locators';
 
 const WITH_SMALL_PHONE = { includeSmallPhone: true };
 

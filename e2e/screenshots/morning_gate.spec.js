@@ -1,13 +1,8 @@
 import { captureAnimation } from '../support/capture_animation';
 import { captureState } from '../support/capture_state';
 import { expect, test } from '../support/fixtures';
-import {
-    continuePastPause,
-    finishPause,
-    getButton,
-    getRadio,
-    openEnvelope,
-} from '../support/gates';
+import { continuePastPause, finishPause, openEnvelope } from '../support/gates';
+import { getButton, getRadio, getText } from '../support/locators';
 import { SMALL_VIEWPORT } from '../support/phone';
 
 const BAKER_NOTE = {
@@ -65,7 +60,7 @@ for (const [name, reducedMotion, frameTimesMs] of [
 
         await captureAnimation(phone, `morning_gate/${name}`, {
             trigger: getButton(phone, 'Tap to break the seal'),
-            startLocator: phone.page.getByText('Someone from'),
+            startLocator: getText(phone, 'Someone from'),
             frameTimesMs,
         });
     });
@@ -78,7 +73,7 @@ test('opened while loading', async ({ openPhone }) => {
     await getButton(phone, 'Tap to break the seal').click();
 
     await captureState(phone, 'morning_gate/loading', WITH_SMALL_PHONE);
-    await expect(phone.page.getByText('Your note is on its way…')).toBeVisible();
+    await expect(getText(phone, 'Your note is on its way…')).toBeVisible();
 });
 
 for (const [name, note] of Object.entries({

@@ -1,7 +1,8 @@
 import { captureAnimation } from '../support/capture_animation';
 import { captureState } from '../support/capture_state';
 import { expect, test } from '../support/fixtures';
-import { expectAppsBlocked, getButton, getRadio } from '../support/gates';
+import { expectAppsBlocked } from '../support/gates';
+import { getButton, getRadio, getText } from '../support/locators';
 import { SMALL_VIEWPORT, STANDARD_VIEWPORT } from '../support/phone';
 
 const BODY = 'the neighbour who carried my shopping up four flights without being asked';
@@ -28,7 +29,7 @@ test('writing a note', async ({ openPhone }) => {
     await captureState(phone, 'night_gate/too_short', WITH_SMALL_PHONE);
 
     await getField(phone).fill(`${BODY}, and `.repeat(4));
-    await expect(phone.page.getByText('240/240')).toBeVisible();
+    await expect(getText(phone, '240/240')).toBeVisible();
     await captureState(phone, 'night_gate/at_limit', WITH_SMALL_PHONE);
 
     await getField(phone).fill(BODY);
@@ -57,7 +58,7 @@ test('typing in the height that a keyboard leaves', async ({ openPhone }) => {
     await getField(phone).fill(BODY);
 
     await captureState(phone, 'night_gate/typing');
-    await expect(phone.page.getByText('90/240')).toBeInViewport({ ratio: 1 });
+    await expect(getText(phone, '90/240')).toBeInViewport({ ratio: 1 });
     await expect(getButton(phone, 'Send and unlock')).toBeInViewport({ ratio: 1 });
 });
 
@@ -81,7 +82,7 @@ test('frames of the sealing', async ({ openPhone }) => {
 
     await captureAnimation(phone, 'night_gate/sealing', {
         trigger: getButton(phone, 'Agree and send'),
-        startLocator: phone.page.getByText('Good night'),
+        startLocator: getText(phone, 'Good night'),
         frameTimesMs: [250, 450, 700, 900, 1100, 1350, 1600],
     });
 });

@@ -2,15 +2,16 @@ import { serialiseBackup } from '../../domain/backup_file';
 import { buildReadNote, buildWrittenNote } from '../../tests/support/sample_notes';
 import { captureState } from '../support/capture_state';
 import { expect, test } from '../support/fixtures';
-import { getButton, getRadio, passMorningGate, passNightGate } from '../support/gates';
+import { passMorningGate, passNightGate } from '../support/gates';
 import { enableHistoryLock, openNote } from '../support/home';
+import { getButton, getRadio, getText } from '../support/locators';
 import { SMALL_VIEWPORT } from '../support/phone';
 import { importFile, openSettings } from '../support/settings';
 
 const EVENING = '2026-01-09T21:00:00Z';
 
 async function captureNote(phone, stateName, expectedText, options) {
-    await expect(phone.page.getByText(expectedText).last()).toBeVisible();
+    await expect(getText(phone, expectedText)).toBeVisible();
     await captureState(phone, `note_detail/${stateName}`, options);
 }
 
@@ -57,7 +58,7 @@ test('a shared note from the queue to its deletion', async ({ openPhone, server 
     await captureNote(phone, 'queued', 'we’ll send it when you’re back online');
 
     await phone.setConnected(true);
-    await expect(phone.page.getByText('Shared anonymously')).toBeVisible();
+    await expect(getText(phone, 'Shared anonymously')).toBeVisible();
     for (const reaction of ['smile', 'smile', 'needed']) {
         await server.addReaction(reaction);
     }

@@ -1,10 +1,10 @@
 import { captureState } from '../support/capture_state';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/gates';
+import { getButton, getText } from '../support/locators';
 import { completeSetup } from '../support/setup';
 
 async function capturePaywall(phone, name, expectedText) {
-    await expect(phone.page.getByText(expectedText)).toBeVisible();
+    await expect(getText(phone, expectedText)).toBeVisible();
     await captureState(phone, `paywall/${name}`, { includeSmallPhone: true });
 }
 

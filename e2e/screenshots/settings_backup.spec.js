@@ -2,7 +2,7 @@ import { createSampleHistory } from '../../dev/sample_data/sample_history';
 import { serialiseBackup } from '../../domain/backup_file';
 import { captureState } from '../support/capture_state';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/gates';
+import { getButton, getText } from '../support/locators';
 import { SMALL_VIEWPORT } from '../support/phone';
 import { getRow, importFile, openSettings } from '../support/settings';
 
@@ -32,7 +32,7 @@ test('export without notes', async ({ openPhone }) => {
 
     await openSettings(phone, 'Export my notes');
 
-    await expect(phone.page.getByText('Nothing to export yet')).toBeVisible();
+    await expect(getText(phone, 'Nothing to export yet')).toBeVisible();
     await captureState(phone, 'settings/export_empty', { includeSmallPhone: true });
 });
 

@@ -1,11 +1,11 @@
 import { captureState } from '../support/capture_state';
 import { expect, test } from '../support/fixtures';
-import { getButton, getRadio } from '../support/gates';
+import { getButton, getRadio, getText } from '../support/locators';
 import { SMALL_VIEWPORT } from '../support/phone';
 import { getPlaceField, openPlaceStep, openTimesStep } from '../support/setup';
 
 async function captureStep(phone, name, expectedText) {
-    await expect(phone.page.getByText(expectedText)).toBeVisible();
+    await expect(getText(phone, expectedText)).toBeVisible();
     await captureState(phone, `setup/${name}`, { includeSmallPhone: true });
 }
 

@@ -1,6 +1,6 @@
 import { captureState } from '../support/capture_state';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/gates';
+import { getButton } from '../support/locators';
 import { SMALL_VIEWPORT } from '../support/phone';
 
 test('Welcome', async ({ openPhone }) => {

@@ -1,12 +1,6 @@
 import { expect } from '@playwright/test';
 
-export function getButton({ page }, name) {
-    return page.getByRole('button', { name, exact: true });
-}
-
-export function getRadio({ page }, name) {
-    return page.getByRole('radio', { name, exact: true });
-}
+import { getButton, getRadio } from './locators';
 
 /** Asks the fake app blocker, not Dawnpost, whether the chosen apps are blocked. */
 export async function expectAppsBlocked(phone, isBlocked) {

@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { captureState } from './capture_state';
-import { getButton } from './gates';
+import { getButton, getText } from './locators';
 import { getRow, openSettings } from './settings';
 
 /** Waits for `expectedText`, and captures Home on both phone sizes. */
 export async function captureHome(phone, stateName, expectedText) {
-    await expect(phone.page.getByText(expectedText).first()).toBeVisible();
+    await expect(getText(phone, expectedText).first()).toBeVisible();
     await captureState(phone, `home/${stateName}`, { includeSmallPhone: true });
 }
 

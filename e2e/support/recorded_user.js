@@ -1,13 +1,7 @@
 import { expect } from '@playwright/test';
 
-import {
-    continuePastPause,
-    expectAppsBlocked,
-    getButton,
-    getRadio,
-    openEnvelope,
-    passNightGate,
-} from './gates';
+import { continuePastPause, expectAppsBlocked, openEnvelope, passNightGate } from './gates';
+import { getButton, getRadio, getText } from './locators';
 
 /** Formats an instant as 'YYYY-MM-DD HH:mm' in `timeZone`, which is the Swedish short format. */
 function formatLocalTime(isoTime, timeZone) {
@@ -29,9 +23,8 @@ export async function createRecordedUser(openPhone, { time, timeZone: homeTimeZo
         time,
         timeZone: homeTimeZone,
     });
-    const { page } = phone;
-    const letterText = page.getByText(/^I’m grateful for ./).filter({ visible: true });
-    const bundledLabel = page.getByText('From the app’s collection').filter({ visible: true });
+    const letterText = getText(phone, /^I’m grateful for ./);
+    const bundledLabel = getText(phone, 'From the app’s collection');
     const readNotes = [];
     const writtenNotes = [];
     let timeZone = homeTimeZone;
@@ -96,7 +89,7 @@ export async function createRecordedUser(openPhone, { time, timeZone: homeTimeZo
         async expectNoLockAtNextGate() {
             await expect.poll(readScheduledLockTime).toBeNull();
             await phone.jumpToNextGate();
-            await expect(page.getByText('Your subscription has ended')).toBeVisible();
+            await expect(getText(phone, 'Your subscription has ended')).toBeVisible();
             await expectAppsBlocked(phone, false);
         },
 

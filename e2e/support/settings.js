@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getButton } from './gates';
+import { getButton } from './locators';
 
 /** A row's accessible name continues with its value and description, so only its start matches. */
 export function getRow({ page }, label, role = 'button') {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getButton } from './gates';
+import { getButton } from './locators';
 
 export function getPlaceField({ page }) {
     return page.getByRole('searchbox', { name: 'Search for a city or country' });
