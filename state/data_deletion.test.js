@@ -3,6 +3,7 @@ import {
     launchAtMorningGate,
     launchAtNightGate,
     launchSetUpApp,
+    moveClockTo,
     restartApp,
     setConnected,
     writeNightNote,
@@ -77,6 +78,21 @@ test('an upload in flight does not outlive the deletion', async () => {
     await advanceTimers(4000);
 
     expect(app.phone.server.getNotes()).toEqual([]);
+});
+
+test('a flush that the deletion interrupts generates no new credentials', async () => {
+    const app = await launchAtNightGate();
+    await setConnected(app, false);
+    await writeNightNote(app, 'warm soup', 'shared');
+    await moveClockTo(app, '2027-01-09T21:30');
+    await writeNightNote(app, 'dry socks', 'shared');
+    delayRequests(app.phone, ['POST'], 3000);
+    await setConnected(app, true);
+
+    await app.actions.deleteAllData();
+    await advanceTimers(4000);
+
+    expect([...app.phone.secureStore.items.keys()]).toEqual([]);
 });
 
 test('deletion is refused when the gate time arrived during the confirmation', async () => {

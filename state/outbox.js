@@ -17,11 +17,14 @@ export function addOutboxEntry(context, entry) {
     ]);
 }
 
+export function isEntryQueued({ store }, entry) {
+    return store.getState().outbox.includes(entry);
+}
+
 /** Removes by identity, so that an entry that replaced `entry` during its request stays. */
 export async function removeOutboxEntry(context, entry) {
-    const { outbox } = context.store.getState();
-    if (outbox.includes(entry)) {
-        const otherEntries = outbox.filter((other) => other !== entry);
+    if (isEntryQueued(context, entry)) {
+        const otherEntries = context.store.getState().outbox.filter((other) => other !== entry);
         await saveDocument(context, 'outbox', otherEntries);
     }
 }

@@ -1,7 +1,7 @@
 import { isSyncedNote } from '../domain/notes';
 import { findNote, loadDates, updateNote } from './history';
 import { applyServerStatus } from './note_status';
-import { removeOutboxEntry } from './outbox';
+import { isEntryQueued, removeOutboxEntry } from './outbox';
 
 async function sendUpload(context, caller, { noteId, date }) {
     if (!findNote(context, noteId) && !(await loadDates(context, [date]))) {
@@ -44,7 +44,7 @@ const SENDERS = {
  * @returns the response body, or null when the API refused the entry or it was no longer queued.
  */
 export async function sendOutboxEntry(context, caller, entry, requestOptions) {
-    if (!context.store.getState().outbox.includes(entry)) {
+    if (!isEntryQueued(context, entry)) {
         return null;
     }
     let response = null;

@@ -1,5 +1,5 @@
 import { SYNC_TIMEOUT_MS, callApi } from './api_calls';
-import { addOutboxEntry } from './outbox';
+import { addOutboxEntry, isEntryQueued } from './outbox';
 import { sendOutboxEntry } from './outbox_sender';
 import { runWithTimeout } from './timeout';
 
@@ -31,8 +31,11 @@ async function sendPendingRequests(context) {
     }
 
     for (const entry of context.store.getState().outbox) {
-        const sendRequest = (caller) => sendOutboxEntry(context, caller, entry);
-        await callApi(context, SYNC_TIMEOUT_MS, sendRequest).catch(recordFailure);
+        // After "Delete all my data", callApi would generate credentials for an erased entry.
+        if (isEntryQueued(context, entry)) {
+            const sendRequest = (caller) => sendOutboxEntry(context, caller, entry);
+            await callApi(context, SYNC_TIMEOUT_MS, sendRequest).catch(recordFailure);
+        }
     }
     await deleteRetiredWriters(context).catch(recordFailure);
     return isComplete;
