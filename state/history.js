@@ -2,7 +2,7 @@ import { getMonth, toCalendarDate } from '../domain/calendar_date';
 import { indexNotes } from '../domain/history_search';
 import { getLookingBackDates } from '../domain/looking_back';
 import { mergeNotes } from '../domain/notes';
-import { persistChange } from './persistence';
+import { persistChange, saveDocument } from './persistence';
 import { selectNote } from './selectors';
 
 const MONTHS_PER_PAGE = 3;
@@ -81,12 +81,23 @@ export function saveNote(context, note) {
     return persistChange(context, `note:${note.id}`, () => storage.saveNotes([note]));
 }
 
+/** A relaunch that cannot read the history saves the morning gate's copy over the stored note. */
+async function updateMorningGateCopy(context, note) {
+    const { morningGate } = context.store.getState();
+    if (morningGate?.note.id === note.id) {
+        await saveDocument(context, 'morningGate', { ...morningGate, note });
+    }
+}
+
 /** Does nothing when the note was deleted meanwhile or already has these values. */
 export async function updateNote(context, noteId, changes) {
     const note = findNote(context, noteId);
     const changedNote = { ...note, ...changes };
     if (note && JSON.stringify(changedNote) !== JSON.stringify(note)) {
-        await saveNote(context, changedNote);
+        await Promise.all([
+            saveNote(context, changedNote),
+            updateMorningGateCopy(context, changedNote),
+        ]);
     }
 }
 

@@ -31,6 +31,20 @@ test('a relaunch shows the same note without the server', async () => {
     expect(await openEnvelope(await restartApp(app))).toEqual(note);
 });
 
+test('a relaunch that cannot read the history keeps the reaction', async () => {
+    const app = await launchWithServerNotes(1);
+    await app.actions.reactToNote((await openEnvelope(app)).id, 'needed');
+    const getAllKeys = jest.spyOn(app.phone.keyValueStore, 'getAllKeys');
+
+    getAllKeys.mockRejectedValue(new Error('Simulated read failure'));
+    const relaunchedApp = await restartApp(app);
+    await openEnvelope(relaunchedApp);
+    getAllKeys.mockRestore();
+
+    const { notes } = (await restartApp(relaunchedApp)).getState();
+    expect(notes).toMatchObject([{ reaction: 'needed' }]);
+});
+
 test('a sealed note is not in the history', async () => {
     const { actions, getState } = await launchWithServerNotes(1);
 
