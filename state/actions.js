@@ -1,6 +1,7 @@
 // The actions that screens can call. The controller binds their first parameter, `context`.
 export { exportNotes, importNotes, prepareExport } from './backup';
 export { deleteAllData } from './data_deletion';
+export { editDraft } from './draft';
 export { openAppSettings, openUrl } from './external_links';
 export {
     chooseApps,
@@ -13,7 +14,7 @@ export { setHistoryLockEnabled, unlockHistory } from './history_lock';
 export { launchApp, refreshFromServer } from './launch';
 export { subscribeToDevice } from './lifecycle';
 export { prepareMorningGate, recordMorningNoteAsRead } from './morning_gate';
-export { announceSubmittedNote, editDraft, submitNightNote } from './night_gate';
+export { announceSubmittedNote, submitNightNote } from './night_gate';
 export { deleteNote, flagNote, reactToNote, toggleFavourite } from './note_actions';
 export { refreshNoteStats } from './note_stats';
 export { retryUnsavedChanges } from './persistence';

@@ -31,6 +31,7 @@ export const INITIAL_USER_STATE = {
     outbox: [],
     reach: INITIAL_REACH,
     draft: EMPTY_DRAFT,
+    isDraftLoaded: true,
     /** `{ cycleId, note, replacementCount }` */
     morningGate: null,
     /** The loaded notes of both kinds, newest first. */
@@ -45,6 +46,7 @@ export const INITIAL_USER_STATE = {
 
 export const INITIAL_STATE = {
     ...INITIAL_USER_STATE,
+    isDraftLoaded: false,
     unloadedMonths: null,
     historyStatus: 'loading',
     /** 'loading', 'ready' or 'failed' */

@@ -1,6 +1,7 @@
 import { readBlockerStatus } from './blocker';
+import { loadDraft } from './draft';
 import { loadHistoryPage, loadLookingBack } from './history';
-import { loadDraft, recoverSubmission } from './night_gate';
+import { recoverSubmission } from './night_gate';
 import { refreshStats } from './note_stats';
 import { updateProfile } from './persistence';
 import { reconcileLoadedGate } from './plain_gate';

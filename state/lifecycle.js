@@ -4,6 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { readBlockerStatus } from './blocker';
 import { loadLookingBack } from './history';
 import { refreshFromServer } from './launch';
+import { retryDraftLoad } from './night_gate';
 import { retryUnsavedChanges } from './persistence';
 import { reconcileShield } from './shield';
 import { flushOutboxIfRetryIsDue } from './sync';
@@ -37,6 +38,7 @@ async function reconcileWithDevice(context) {
     if (isLaunched(context)) {
         retryUnsavedChanges(context);
         await reconcileShield(context);
+        retryDraftLoad(context);
     } else {
         await readBlockerStatus(context);
     }

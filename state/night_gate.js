@@ -1,30 +1,14 @@
 import { parseCycleId } from '../domain/cycle';
 import { getQuestion } from '../domain/gate_content';
-import { composeNoteText, getBodyError, limitBodyEdit } from '../domain/note_text';
+import { composeNoteText, getBodyError } from '../domain/note_text';
 import { createWrittenNote, isPrivateNote } from '../domain/notes';
 import { getPlaceLabel } from '../domain/place_label';
+import { loadDraft, saveDraft } from './draft';
 import { findNote, loadDates, saveNote } from './history';
-import { EMPTY_DRAFT } from './initial_state';
-import { readOptionalDocument, saveDocument, updateProfile } from './persistence';
+import { updateProfile } from './persistence';
 import { passGate } from './shield';
 import { enqueueRequest } from './sync';
 import { showToast } from './toasts';
-
-export async function loadDraft(context) {
-    context.store.setState({
-        draft: (await readOptionalDocument(context, 'draft')) ?? EMPTY_DRAFT,
-    });
-}
-
-/** Takes the field's new value, limits it to the note length and saves it. */
-export async function editDraft(context, nextBody) {
-    const { draft, isSubmittingNote } = context.store.getState();
-    // Dismissing the keyboard on Submit can commit an autocorrection of the submitted text.
-    if (isSubmittingNote) {
-        return;
-    }
-    await saveDocument(context, 'draft', { ...draft, body: limitBodyEdit(draft.body, nextBody) });
-}
 
 function createNoteFromDraft({ store, services }, cycleId) {
     const { draft, profile } = store.getState();
@@ -57,7 +41,7 @@ async function completeSubmission(context, submission) {
     const note = findNote(context, submission.note.id) ?? submission.note;
     const isSaved = await saveSubmittedNote(context, note);
     const { body } = context.store.getState().draft;
-    await saveDocument(context, 'draft', {
+    await saveDraft(context, {
         body: composeNoteText(body) === note.text ? '' : body,
         submission: isSaved ? null : submission,
     });
@@ -77,7 +61,7 @@ export async function submitNightNote(context, cycleId) {
     const submission = { cycleId, note: createNoteFromDraft(context, cycleId) };
     store.setState({ isSubmittingNote: true });
     try {
-        await saveDocument(context, 'draft', { ...draft, submission });
+        await saveDraft(context, { ...draft, submission });
         await passGate(context, cycleId);
         await completeSubmission(context, submission);
         return submission.note;
@@ -95,9 +79,16 @@ export async function recoverSubmission(context) {
     await loadDates(context, [draft.submission.note.date]);
     const isGateStillLocked = draft.submission.cycleId === gate.lockedCycle?.id;
     if (isGateStillLocked && draft.body !== '') {
-        await saveDocument(context, 'draft', { ...draft, submission: null });
+        await saveDraft(context, { ...draft, submission: null });
     } else {
         await completeSubmission(context, draft.submission);
+    }
+}
+
+/** Repeats the launch's read of the draft, if that failed. */
+export async function retryDraftLoad(context) {
+    if (!context.store.getState().isDraftLoaded && (await loadDraft(context))) {
+        await recoverSubmission(context);
     }
 }
 

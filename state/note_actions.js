@@ -2,10 +2,11 @@ import { formatISO } from 'date-fns/formatISO';
 
 import { toCalendarDate } from '../domain/calendar_date';
 import { canReactToNote, isSyncedNote } from '../domain/notes';
+import { saveDraft } from './draft';
 import { findNote, removeNote, updateNote } from './history';
 import { replaceFlaggedMorningNote } from './morning_gate';
 import { addOutboxEntry, cancelUpload } from './outbox';
-import { saveDocument, updateProfile } from './persistence';
+import { updateProfile } from './persistence';
 import { enqueueRequest, flushOutbox } from './sync';
 
 /** @param {'smile' | 'needed' | 'same'} reaction */
@@ -60,7 +61,7 @@ export async function deleteNote(context, noteId) {
     }
     const { draft } = context.store.getState();
     if (draft.submission?.note.id === noteId) {
-        await saveDocument(context, 'draft', { ...draft, submission: null });
+        await saveDraft(context, { ...draft, submission: null });
     }
     if (isSyncedNote(note)) {
         await Promise.all([

@@ -26,14 +26,18 @@ export function updateProfile(context, changes) {
     return saveDocument(context, 'profile', { ...context.store.getState().profile, ...changes });
 }
 
-/** For the documents that a gate does not require. @returns null when the read fails. */
-export function readOptionalDocument({ storage, services }, name) {
-    return runWithTimeout(STORAGE_TIMEOUT_MS, () => storage.readEncryptedDocument(name)).catch(
-        (error) => {
-            services.logger.logError(`Read failed for document ${name}`, error);
-            return null;
-        },
-    );
+/**
+ * For the documents that a gate does not require.
+ * @returns `defaultValue` for a document that was never written, and null when the read fails.
+ */
+export async function readOptionalDocument({ storage, services }, name, defaultValue = null) {
+    try {
+        const readDocument = () => storage.readEncryptedDocument(name);
+        return (await runWithTimeout(STORAGE_TIMEOUT_MS, readDocument)) ?? defaultValue;
+    } catch (error) {
+        services.logger.logError(`Read failed for document ${name}`, error);
+        return null;
+    }
 }
 
 export function retryUnsavedChanges({ writeQueue }) {
