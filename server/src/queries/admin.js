@@ -1,5 +1,5 @@
 import { ApiError } from '../errors.js';
-import { acquireBulkChangeLock, lockWriter } from './locks.js';
+import { acquireDecisionLock, lockWriter } from './locks.js';
 
 /** Lists up to `limit` notes that await review and sort after `sortKey`, each with its own key. */
 export async function listReviewQueue(database, { sortKey, limit }) {
@@ -78,7 +78,7 @@ async function applyBan(transaction, writerId) {
 /** Applies and records a moderator's decision. A ban also works on a note that was deleted. */
 export function createDecision(database, { noteId, decision, banWriter }) {
     return database.runTransaction(async (transaction) => {
-        await acquireBulkChangeLock(transaction);
+        await acquireDecisionLock(transaction);
         const writerId = await getNoteWriterId(transaction, noteId);
         const writer = await lockWriter(transaction, writerId);
 

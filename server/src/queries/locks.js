@@ -1,16 +1,18 @@
-// To avoid deadlocks, every transaction takes its locks in this order: the bulk-change lock, then
-// rows of writers, then rows of notes.
+// To avoid deadlocks, every transaction takes its locks in this order: the decision lock, then rows
+// of writers, of notes and of deliveries.
 
 import { ApiError } from '../errors.js';
 
-const BULK_CHANGE_LOCK_ID = 1;
+const DECISION_LOCK_ID = 1;
 
-/**
- * Serialises the transactions that lock many rows in no fixed order: writer deletions, whose
- * cascades overlap when two writers have read each other's notes, and moderator decisions.
- */
-export async function acquireBulkChangeLock(transaction) {
-    await transaction.query('SELECT pg_advisory_xact_lock($1)', [BULK_CHANGE_LOCK_ID]);
+/** Excludes other decisions and writer deletions, because a ban locks notes in no fixed order. */
+export async function acquireDecisionLock(transaction) {
+    await transaction.query('SELECT pg_advisory_xact_lock($1)', [DECISION_LOCK_ID]);
+}
+
+/** Excludes decisions only. */
+export async function acquireSharedDecisionLock(transaction) {
+    await transaction.query('SELECT pg_advisory_xact_lock_shared($1)', [DECISION_LOCK_ID]);
 }
 
 /** Serialises one writer's changes with each other, with a ban and with the writer's deletion. */

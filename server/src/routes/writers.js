@@ -1,14 +1,16 @@
 import pLimit from 'p-limit';
 import { deleteWriter } from '../queries/writers.js';
 
+// Half of the pool, so that deletions waiting for locks leave connections for other requests.
+const MAX_CONCURRENT_DELETION_COUNT = 5;
+
 export function addWriterRoutes(app, { database, authenticateWriterIfRegistered }) {
-    // The database runs one deletion at a time. Waiting here instead keeps the pool available.
-    const runSerially = pLimit(1);
+    const limitConcurrency = pLimit(MAX_CONCURRENT_DELETION_COUNT);
 
     app.delete('/me', authenticateWriterIfRegistered, async (request, response) => {
         const { writerId } = response.locals;
         if (writerId !== undefined) {
-            await runSerially(() => deleteWriter(database, writerId));
+            await limitConcurrency(() => deleteWriter(database, writerId));
         }
         response.status(204).end();
     });

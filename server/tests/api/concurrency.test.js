@@ -171,3 +171,18 @@ test('waiting deletions leave database connections for other requests', async (c
 
     assert.equal(response.status, 204);
 });
+
+test("a deletion does not wait for an unrelated writer's deletion", async (context) => {
+    const [blockedClient, otherClient] = api.createClients(2);
+    await blockedClient.shareNote();
+    await otherClient.readStats();
+    const locks = await holdLocks(context, testDatabase, 'SELECT FROM notes FOR UPDATE');
+    const pendingResponse = startRequest(blockedClient.deleteWriter());
+    await locks.waitForBlockedQuery();
+
+    const response = await otherClient.deleteWriter();
+    await locks.commitTransaction();
+    await pendingResponse;
+
+    assert.equal(response.status, 204);
+});
