@@ -30,13 +30,15 @@ function loadPlaceNames() {
 
 const wordLevels = loadWordLevels();
 const placeNames = loadPlaceNames();
-const informalWords = new Set(readList('vocabulary/informal'));
+const supplementaryWords = new Set(
+    ['vocabulary/informal', 'vocabulary/misspellings', 'vocabulary/topics'].flatMap(readList),
+);
 const properNouns = new Set(
     ['vocabulary/culture', 'vocabulary/places', 'classes/nationality'].flatMap(readList),
 );
 
 export function isKnownWord(word) {
-    return wordLevels.has(word) || informalWords.has(word) || properNouns.has(word);
+    return wordLevels.has(word) || supplementaryWords.has(word) || properNouns.has(word);
 }
 
 export function isCommonWord(word) {
