@@ -1,6 +1,6 @@
 import { moderateNote } from '../../src/moderation/moderate_note.js';
 import { parseNote } from '../../src/moderation/parse_note.js';
-import { fitModel } from './fit_model.js';
+import { fitModels } from './fit_models.js';
 
 const MIN_GROUP_SIMILARITY = 0.5;
 // Words in more of the notes than this ("the", the prefix) say nothing about a shared template.
@@ -46,16 +46,16 @@ export function assignFolds(rows, foldCount) {
     return groupIds.map((groupId) => groupId % foldCount);
 }
 
-/** Moderates each row with a classifier that was fitted on the other folds only. */
-export function crossValidate(rows, { foldCount, threshold }) {
+/** Moderates each row with classifiers that were fitted on the other folds only. */
+export function crossValidate(rows, { foldCount, vectorsByStem }) {
     const foldIndexes = assignFolds(rows, foldCount);
     return [...new Set(foldIndexes)].flatMap((foldIndex) => {
-        const model = fitModel(
+        const models = fitModels(
             rows.filter((_, index) => foldIndexes[index] !== foldIndex),
-            threshold,
+            vectorsByStem,
         );
         return rows
             .filter((_, index) => foldIndexes[index] === foldIndex)
-            .map((row) => ({ ...row, ...moderateNote(row.text, { model }) }));
+            .map((row) => ({ ...row, ...moderateNote(row.text, { models }) }));
     });
 }

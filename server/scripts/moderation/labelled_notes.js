@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readLines } from './read_lines.js';
 
 const EXPECTED_VALUES = ['approve', 'withhold'];
 
@@ -23,19 +23,11 @@ function parseRow(line, location) {
     return row;
 }
 
-function readLines(path) {
-    try {
-        return readFileSync(path, 'utf8').split('\n');
-    } catch (error) {
-        throw new Error(`${path}: the file cannot be read (${error.code})`, { cause: error });
-    }
-}
-
 /** Reads a JSON Lines file of `{ text, category, expected }` rows. */
 export function readLabelledNotes(path) {
-    const rows = readLines(path)
-        .map((line) => line.trim())
-        .flatMap((line, index) => (line === '' ? [] : [parseRow(line, `${path}:${index + 1}`)]));
+    const rows = readLines(path).flatMap((line, index) =>
+        line === '' ? [] : [parseRow(line, `${path}:${index + 1}`)],
+    );
     if (rows.length === 0) {
         throw new Error(`${path}: the file has no rows`);
     }

@@ -1,5 +1,9 @@
 import {
-    addressesReader,
+    isProbablyHurtful,
+    isProbablySelfHarm,
+    mayInsultReader,
+} from './checks/classifier_checks.js';
+import {
     hasAbuse,
     hasContactPhrase,
     hasDisguisedProfanity,
@@ -19,11 +23,11 @@ import {
 import { hasIntroducedName, hasProbableName } from './checks/name_checks.js';
 import { hasPhoneNumber, hasPossiblePhoneNumber } from './checks/phone_checks.js';
 import { hasDisguisedWord, hasUnrecognisedWord } from './checks/recognition_checks.js';
-import { isProbablyHurtful } from './classifier/classify_note.js';
-import { MODEL_PATH, readModel } from './classifier/model_file.js';
+import { classifyNote } from './classifier/classify_note.js';
+import { MODELS_PATH, readModels } from './classifier/model_file.js';
 import { parseNote } from './parse_note.js';
 
-const BUNDLED_MODEL = readModel(MODEL_PATH);
+const BUNDLED_MODELS = readModels(MODELS_PATH);
 
 // The first check that matches decides.
 const CHECKS = [
@@ -39,6 +43,7 @@ const CHECKS = [
     { isMatch: hasIntroducedName, decision: 'reject', reason: 'name' },
 
     // Hold what is doubtful or not recognised.
+    { isMatch: isProbablySelfHarm, decision: 'hold', reason: 'self_harm' },
     { isMatch: hasSexualPhrase, decision: 'hold', reason: 'sexual' },
     { isMatch: hasHurtfulPhrase, decision: 'hold', reason: 'hurtful' },
     { isMatch: hasDisguisedProfanity, decision: 'hold', reason: 'hurtful' },
@@ -49,7 +54,7 @@ const CHECKS = [
     { isMatch: hasPromotion, decision: 'hold', reason: 'promotion' },
     { isMatch: hasIdentityTerm, decision: 'hold', reason: 'identity' },
     { isMatch: hasProbableName, decision: 'hold', reason: 'name' },
-    { isMatch: addressesReader, decision: 'hold', reason: 'second_person' },
+    { isMatch: mayInsultReader, decision: 'hold', reason: 'second_person' },
     { isMatch: hasDisguisedWord, decision: 'hold', reason: 'unrecognised' },
     { isMatch: hasUnrecognisedWord, decision: 'hold', reason: 'unrecognised' },
     { isMatch: isProbablyHurtful, decision: 'hold', reason: 'hurtful' },
@@ -57,11 +62,12 @@ const CHECKS = [
 
 /**
  * Returns `{ decision, reason }`. `decision` is 'approve' (with a null `reason`), 'hold' or 'reject'.
- * Cross-validation passes a classifier `model` of its own.
+ * Cross-validation passes classifier `models` of its own.
  */
-export function moderateNote(text, { model = BUNDLED_MODEL } = {}) {
+export function moderateNote(text, { models = BUNDLED_MODELS } = {}) {
     const note = parseNote(text);
-    const check = CHECKS.find(({ isMatch }) => isMatch(note, model));
+    const probabilities = classifyNote(note, models);
+    const check = CHECKS.find(({ isMatch }) => isMatch(note, probabilities));
     return check
         ? { decision: check.decision, reason: check.reason }
         : { decision: 'approve', reason: null };

@@ -6,8 +6,12 @@ const LETTERS_BY_DIGIT = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', 7: 't', 9: 'g
 const STRETCHED_LETTER = /([a-z])\1{2,}/g;
 const NUMBER_WITH_UNIT =
     /^\d+(?:st|nd|rd|th|s|am|pm|ish|k|km|m|mi|cm|mm|ft|kg|g|lbs?|oz|ml|l|h|hrs?|mins?|yrs?|yo|mo|x|c|f|p|mph)?$/;
-const AFFIXES = [/^(?:un|re|non|pre|over|under)/, /(?:s|ness|ish|able|less)$/];
-const MIN_BASE_WORD_LENGTH = 6;
+// An affix that names also have ("rebecca", "harish") needs a longer base word.
+const AFFIXES = [
+    { pattern: /^(?:un|re|non|pre|over|under)/, minBaseLength: 6 },
+    { pattern: /(?:s|ish)$/, minBaseLength: 6 },
+    { pattern: /(?:ness|able|less)$/, minBaseLength: 4 },
+];
 
 // Shorter words are too often one edit away from a name.
 const CORRECTABLE_WORD = /^[a-z]{6,15}$/;
@@ -16,9 +20,9 @@ const MIN_FREELY_EDITED_LENGTH = 8;
 
 /** True for "unhurrying" and "toasties": a known word with a regular prefix or suffix. */
 function isDerivedWord(word) {
-    return AFFIXES.some((affix) => {
-        const baseWord = word.replace(affix, '');
-        return baseWord.length >= MIN_BASE_WORD_LENGTH && isKnownWord(baseWord);
+    return AFFIXES.some(({ pattern, minBaseLength }) => {
+        const baseWord = word.replace(pattern, '');
+        return baseWord.length >= minBaseLength && isKnownWord(baseWord);
     });
 }
 

@@ -1,48 +1,67 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assignFolds } from '../../scripts/moderation/cross_validate.js';
-import { fitModel } from '../../scripts/moderation/fit_model.js';
-import { isProbablyHurtful } from '../../src/moderation/classifier/classify_note.js';
+import { fitModels } from '../../scripts/moderation/fit_models.js';
+import { classifyNote } from '../../src/moderation/classifier/classify_note.js';
 import { parseNote } from '../../src/moderation/parse_note.js';
 
-const THRESHOLD = 0.5;
+const NO_VECTORS = new Map();
 const ROWS = [
     { text: 'warm soup', category: 'clean', expected: 'approve' },
     { text: 'warm socks', category: 'clean', expected: 'approve' },
     { text: 'sneering colleagues', category: 'hurtful', expected: 'withhold' },
     { text: 'sneering cousins', category: 'hurtful', expected: 'withhold' },
+    { text: 'farewell letters', category: 'self_harm', expected: 'withhold' },
+    { text: 'farewell gifts', category: 'self_harm', expected: 'withhold' },
 ];
 
-test('a fitted model flags a new note that shares a word with the hurtful rows', () => {
-    assert.equal(isProbablyHurtful(parseNote('sneering'), fitModel(ROWS, THRESHOLD)), true);
+function listLikelyCategories(text, models) {
+    const probabilities = classifyNote(parseNote(text), models);
+    return Object.keys(probabilities).filter((category) => probabilities[category] > 0.5);
+}
+
+for (const [rowCategory, text, expectedCategories] of [
+    ['clean', 'warm bread', []],
+    ['hurtful', 'sneering', ['hurtful']],
+    ['self_harm', 'farewell', ['self_harm']],
+]) {
+    test(`a new note is classified like the ${rowCategory} rows that share its word`, () => {
+        const models = fitModels(ROWS, NO_VECTORS);
+
+        assert.deepEqual(listLikelyCategories(text, models), expectedCategories);
+    });
+}
+
+test('a word that no row contains is classified like a word with a similar vector', () => {
+    const vectorsByStem = new Map(Object.entries({ warm: [0, 1], sneer: [1, 0], jeer: [1, 0] }));
+
+    const models = fitModels(ROWS, vectorsByStem);
+
+    assert.deepEqual(listLikelyCategories('jeering', models), ['hurtful']);
 });
 
-test('a fitted model passes a new note that shares a word with the clean rows', () => {
-    assert.equal(isProbablyHurtful(parseNote('warm bread'), fitModel(ROWS, THRESHOLD)), false);
+test('a word pair of a single training note gets no weight', () => {
+    const row = { text: 'Fresh bread. Long walks.', category: 'clean', expected: 'approve' };
+
+    const { hurtful } = fitModels([...ROWS, row], NO_VECTORS);
+
+    assert.equal(hurtful.weights.has('fresh bread'), false);
 });
 
-test('a word of a single training note gets no weight', () => {
-    assert.equal(fitModel(ROWS, THRESHOLD).weights.has('soup'), false);
-});
-
-test('rows that are withheld for a name do not change the model', () => {
+test('rows that are withheld for a name do not change the models', () => {
     const nameRow = { text: 'warm soup with Sarah', category: 'name', expected: 'withhold' };
 
-    assert.deepEqual(fitModel([...ROWS, nameRow], THRESHOLD), fitModel(ROWS, THRESHOLD));
+    assert.deepEqual(fitModels([...ROWS, nameRow], NO_VECTORS), fitModels(ROWS, NO_VECTORS));
 });
 
-test('fitModel refuses rows of one class only', () => {
-    assert.throws(() => fitModel(ROWS.slice(0, 2), THRESHOLD), /category "hurtful"/);
+test('fitModels names a category that has no rows', () => {
+    assert.throws(() => fitModels(ROWS.slice(0, 4), NO_VECTORS), /category "self_harm"/);
 });
 
 test('a kind sentence does not dilute a hurtful one', () => {
-    const model = {
-        threshold: THRESHOLD,
-        bias: -1,
-        weights: new Map(Object.entries({ warm: -9, sneer: 3 })),
-    };
+    const hurtful = { bias: -1, weights: new Map(Object.entries({ warm: -30, sneer: 10 })) };
 
-    assert.equal(isProbablyHurtful(parseNote('Warm soup. Sneering.'), model), true);
+    assert.deepEqual(listLikelyCategories('Warm soup. Sneering.', { hurtful }), ['hurtful']);
 });
 
 test('assignFolds keeps the rows of one template together and separates the others', () => {

@@ -27,6 +27,7 @@ for (const [description, noteBody] of [
     ['a short link with a path', 'my art, example.me/tea'],
     ['a spelled domain', 'my site example dot net'],
     ['a domain split by an invisible character', 'my site example.c\u200bom'],
+    ['a dot in brackets', 'recipes on example[.]org'],
 ]) {
     test(`rejects ${description} as link`, () => {
         assertRejected(noteBody, 'link');
@@ -49,6 +50,7 @@ for (const [description, noteBody] of [
 for (const [description, noteBody] of [
     ['seven digits in a row', 'texts 5550117'],
     ['digit groups between words', 'texts, 415 then 555 then 01 then 17'],
+    ['a number given in parts', 'chats. Dial 555 first, and after that comes 0142'],
 ]) {
     test(`holds ${description} as phone`, () => {
         assertHeld(noteBody, 'phone');
@@ -76,6 +78,7 @@ for (const [description, noteBody] of [
 for (const [description, noteBody] of [
     ['an alias in plain words', 'new people, I go by tea lover on instagram'],
     ['an account in plain words', 'new people, my snap is tea lover'],
+    ['advice on spelling a handle', 'new people. Tea lover, all one word'],
     ['an invitation to write', 'new people, dm me'],
     ['a street address', 'my home at 48 Sample Avenue'],
     ['a spelled house number', 'my home at twelve sample lane'],
@@ -94,6 +97,7 @@ for (const [description, noteBody] of [
     ['a range of times', 'my 9:00-17:30 job'],
     ['a large count', '1,000,000 little things'],
     ['a duration before a street word', 'a 30 minute drive home'],
+    ['a signed document', 'the lease we signed today'],
     ['a platform without an account', 'a recipe I found on YouTube'],
     ['"co-" after a comma', 'rain,co-workers and jokes'],
 ]) {

@@ -19,6 +19,8 @@ for (const [description, noteBody] of [
     ['a threat', 'knowing where she lives'],
     ['pleasure in a misfortune', 'my old boss getting fired'],
     ['a generalisation', 'a street without those people'],
+    ['a mild insult said of a person', 'my useless landlord'],
+    ['gloating without a listed phrase', 'the look on her face when nobody came to her party'],
     ['a hostile emoji', 'my landlord 🖕'],
     ['hostility without a listed phrase', 'the fact that they are not like us and never will be'],
     [
@@ -52,8 +54,8 @@ for (const [description, noteBody] of [
 }
 
 for (const [description, noteBody] of [
-    ['an address to the reader', 'you and your kind heart'],
-    ['an address without a pronoun', 'whoever reads this'],
+    ['a polite insult to the reader', 'your confidence, considering'],
+    ['an address without a pronoun', 'not being whoever reads this'],
 ]) {
     test(`holds ${description} as second_person`, () => {
         assertHeld(noteBody, 'second_person');
@@ -76,6 +78,8 @@ for (const [description, noteBody] of [
     ['an impersonal "you"', 'that feeling when you finally sit down'],
     ['an innocent use of a slur', 'a chink of light through the curtains'],
     ['an obscene word inside an innocent one', 'shiitake mushrooms and a cocktail'],
+    ['a mild insult said of a thing', 'my ugly old car, which starts every morning'],
+    ['a friendly "you"', 'my new running shoes, you feel so light in the morning sun'],
     ['a violent idiom', 'killing it at work today'],
     ['a pejorative said of a thing', 'the end of an awful week'],
 ]) {

@@ -21,6 +21,7 @@ for (const [description, noteBody] of [
     ['any word after a title', 'mrs green'],
     ['any word in apposition', 'my friend tea, who listens'],
     ['a name that is also a verb', 'sitting next to Mark'],
+    ['a noun that does the writer a favour', 'the way joy lets me borrow books'],
     ['an initial', 'my friend k'],
     ["a pet's name", 'my cat Biscuit'],
     ['a town used as a name', 'time with Florence'],
@@ -35,6 +36,7 @@ for (const [description, noteBody] of [
 for (const [description, noteBody] of [
     ['the same noun with a determiner', 'the rose outside my door'],
     ['the same noun in a compound', 'olive oil and bread'],
+    ['"guy" as a common noun', 'the hardware store guy who fixed my tap'],
     ['abstract nouns', 'hope and joy'],
     ['a modal verb after a relation', 'knowing my friend will be here tomorrow'],
     ['a modal verb in a relative clause', 'boots that will last for years'],

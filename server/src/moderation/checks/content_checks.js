@@ -15,6 +15,7 @@ function createPhraseCheck(listName) {
 export const mentionsSelfHarm = createPhraseCheck('self_harm');
 export const hasAbuse = createPhraseCheck('abuse');
 export const hasHurtfulPhrase = createPhraseCheck('hurtful');
+export const hasAmbiguousPhrase = createPhraseCheck('ambiguous');
 export const hasSexualPhrase = createPhraseCheck('sexual');
 export const hasIdentityTerm = createPhraseCheck('identity');
 export const hasContactPhrase = createPhraseCheck('contact');

@@ -1,10 +1,11 @@
 import * as linkify from 'linkifyjs';
 
 const SPELLED_DOT = String.raw`(?:[ \-_]| ?[[({] ?)dot(?:[ \-_]| ?[\])}] ?)`;
+const BRACKETED_DOT = String.raw` ?[[({] ?\. ?[\])}] ?`;
 // No top-level domain here is a likely first word of a sentence, as "it" is in "tea.It helped".
 // The more a separator looks like ordinary punctuation, the fewer domains are certain after it.
 const DOMAIN_ENDINGS = [
-    `(?: ?[.·•]| [.] |${SPELLED_DOT})(?:com|org|net|edu|gov|biz|xyz|io|co|gg|ly)`,
+    `(?: ?[.·•]| [.] |${SPELLED_DOT}|${BRACKETED_DOT})(?:com|org|net|edu|gov|biz|xyz|io|co|gg|ly)`,
     '(?:[.] |,|dot)com',
     '(?:,|dot)org',
 ];

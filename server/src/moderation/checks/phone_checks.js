@@ -32,6 +32,9 @@ const FULL_PHONE_NUMBER = /\d(?:[ \-._()]{0,3}\d){9}/;
 const LOCAL_PHONE_NUMBER = /(?<!\d)\d{3}-(?!\d\d00)\d{4}(?!\d)/;
 const SEVEN_ADJACENT_DIGITS = /\d(?:[^a-z\d]{0,4}\d){6}/;
 const NEARBY_DIGIT_GROUPS = /\d{3}\D{0,12}\d{3}(?:\D{0,12}\d){3}/;
+// An amount has no leading zero: "starts 555 and ends 0129".
+const ZERO_LED_GROUP = /(?<![\d.,:/-])0 ?\d/;
+const SEVEN_SCATTERED_DIGITS = /\d(?:\D*\d){6}/;
 
 /** Rewrites spelled and disguised digits as digits, and removes dates, times and amounts. */
 function revealDigits(text) {
@@ -53,5 +56,9 @@ export function hasPhoneNumber({ text }) {
 export function hasPossiblePhoneNumber({ text }) {
     // Only the digit count matters here, so any two digits can stand for "fifty".
     const digitText = revealDigits(text).replace(TWO_DIGIT_WORD, '00');
-    return SEVEN_ADJACENT_DIGITS.test(digitText) || NEARBY_DIGIT_GROUPS.test(digitText);
+    return (
+        SEVEN_ADJACENT_DIGITS.test(digitText) ||
+        NEARBY_DIGIT_GROUPS.test(digitText) ||
+        (ZERO_LED_GROUP.test(digitText) && SEVEN_SCATTERED_DIGITS.test(digitText))
+    );
 }
