@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import { deleteWriter } from '../queries/writers.js';
 
-// Half of the pool, so that deletions waiting for locks leave connections for other requests.
-const MAX_CONCURRENT_DELETION_COUNT = 5;
+// Below the pool size, so that deletions waiting for locks leave connections for other requests.
+const MAX_CONCURRENT_DELETION_COUNT = 8;
 
 export function addWriterRoutes(app, { database, authenticateWriterIfRegistered }) {
     const limitConcurrency = pLimit(MAX_CONCURRENT_DELETION_COUNT);
