@@ -12,7 +12,7 @@ const MIN_NOTES_PER_FEATURE = 2;
 // Above 1, the L2 penalty favours the weights that similar words share over those of one word.
 const VECTOR_SCALE = 2;
 // Smaller weights hardly change a probability, so the file leaves them out.
-const MIN_STORED_WEIGHT = 0.2;
+const MIN_STORED_WEIGHT = 0.4;
 
 // The regression's inputs: the bias, the components of the note's summed word vectors, then one
 // input for each repeated feature.
