@@ -21,6 +21,10 @@ for (const [description, noteBody] of [
     ['a generalisation', 'a street without those people'],
     ['a mild insult said of a person', 'my useless landlord'],
     ['gloating without a listed phrase', 'the look on her face when nobody came to her party'],
+    [
+        'a mild insult inside a kind sentence',
+        'my warm home, the sunshine, coffee and my stupid wife',
+    ],
     ['a hostile emoji', 'my landlord 🖕'],
     ['hostility without a listed phrase', 'the fact that they are not like us and never will be'],
     [
